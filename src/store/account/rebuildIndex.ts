@@ -1,0 +1,116 @@
+import type { IsoMonth } from '../../modules/dates/types';
+import { addEntryToDays, type DayIndex } from '../../modules/ledger/monthIndex';
+import type { CollectionName, Entry } from '../../modules/records/types';
+import { LISTED_COLLECTION_NAMES, stageIdList } from './collectionIndex';
+import { getEntryMonth, stageMonth } from './EntryIndex';
+import { CorruptValueError } from './errors';
+import type { JournaledStorage, WriteBatch } from './JournaledStorage';
+import { isPending, OUTBOX_PAGE_SIZE, stageNewPages } from './outbox';
+import {
+  getQuarantineKey,
+  getRecordKey,
+  INDEX_PREFIX,
+  MONTH_LIST_KEY,
+  OUTBOX_KEY,
+  parseRecordKey,
+  UNREADABLE_LIST_KEY,
+} from './storageKeys';
+import { encodeIndexValue, readRecord } from './storedValues';
+import type { RecordReference, StoredRecord } from './types';
+
+const KEYS_PER_SLICE = 25;
+const SCAN_PROGRESS_SHARE = 0.95;
+
+interface RecordScan {
+  daysByMonth: Map<IsoMonth, readonly DayIndex[]>;
+  listedRecords: Map<CollectionName, StoredRecord[]>;
+  pendingRecords: RecordReference[];
+  quarantinedRecords: Map<string, RecordReference>;
+}
+
+function quarantineRecord(storage: JournaledStorage, reference: RecordReference): void {
+  const key = getRecordKey(reference);
+  const batch: WriteBatch = new Map();
+  storage.write(
+    batch.set(getQuarantineKey(reference), storage.getString(key) ?? '').set(key, null),
+  );
+}
+
+function scanRecord(storage: JournaledStorage, scan: RecordScan, reference: RecordReference): void {
+  let record: StoredRecord | undefined;
+  try {
+    record = readRecord(storage, reference);
+  } catch (error) {
+    if (!(error instanceof CorruptValueError)) throw error;
+    quarantineRecord(storage, reference);
+    scan.quarantinedRecords.set(getRecordKey(reference), reference);
+  }
+  if (isPending(record)) scan.pendingRecords.push(reference);
+  if (record?.deletedAt !== null) return;
+  if (reference.collection === 'entries') {
+    const month = getEntryMonth(record as Entry);
+    scan.daysByMonth.set(month, addEntryToDays(scan.daysByMonth.get(month) ?? [], record as Entry));
+  } else {
+    scan.listedRecords.get(reference.collection)?.push(record);
+  }
+}
+
+/**
+ * Derives every index value from the records, and moves unreadable records to quarantine. It yields
+ * its progress, 0 to 1, after each slice of work. An interrupted rebuild restarts at the next launch.
+ */
+export function* rebuildIndex(
+  storage: JournaledStorage,
+  missingRecords: readonly RecordReference[],
+): Generator<number> {
+  function writeBatch<Result>(stage: (batch: WriteBatch) => Result): Result {
+    const batch: WriteBatch = new Map();
+    const result = stage(batch);
+    storage.write(batch);
+    return result;
+  }
+
+  writeBatch(batch => batch.set(MONTH_LIST_KEY, null));
+  missingRecords.forEach(reference => quarantineRecord(storage, reference));
+  const scan: RecordScan = {
+    daysByMonth: new Map(),
+    listedRecords: new Map(LISTED_COLLECTION_NAMES.map(name => [name, []])),
+    pendingRecords: [],
+    quarantinedRecords: new Map(),
+  };
+  const keys = storage.getAllKeys();
+  for (const [keyIndex, key] of keys.entries()) {
+    if (keyIndex % KEYS_PER_SLICE === 0) yield (SCAN_PROGRESS_SHARE * keyIndex) / keys.length;
+    const reference = parseRecordKey(key, 'records');
+    if (reference) {
+      scanRecord(storage, scan, reference);
+    } else if (key.startsWith(INDEX_PREFIX)) {
+      writeBatch(batch => batch.set(key, null));
+    } else {
+      const quarantined = parseRecordKey(key, 'quarantine');
+      if (quarantined) scan.quarantinedRecords.set(getRecordKey(quarantined), quarantined);
+    }
+  }
+
+  for (const [month, days] of scan.daysByMonth) {
+    writeBatch(batch => stageMonth(batch, month, days));
+    yield SCAN_PROGRESS_SHARE;
+  }
+  let pageNumbers: number[] = [];
+  for (let start = 0; start < scan.pendingRecords.length; start += OUTBOX_PAGE_SIZE) {
+    const references = scan.pendingRecords.slice(start, start + OUTBOX_PAGE_SIZE);
+    pageNumbers = writeBatch(batch => stageNewPages(batch, pageNumbers, references));
+    yield SCAN_PROGRESS_SHARE;
+  }
+  writeBatch(batch => {
+    scan.listedRecords.forEach((records, collection) => stageIdList(batch, collection, records));
+    const outbox = { pendingCount: scan.pendingRecords.length, pageNumbers };
+    // A quarantined record that has an accepted copy again was recovered by an earlier sync.
+    const unreadableRecords = [...scan.quarantinedRecords.values()]
+      .filter(reference => !readRecord(storage, reference)?.revision)
+      .map(reference => ({ ...reference, checkedAt: null }));
+    batch.set(OUTBOX_KEY, encodeIndexValue(outbox));
+    batch.set(UNREADABLE_LIST_KEY, encodeIndexValue(unreadableRecords));
+    batch.set(MONTH_LIST_KEY, encodeIndexValue([...scan.daysByMonth.keys()].sort()));
+  });
+}

@@ -1,8 +1,9 @@
 const UNIT_TEST_DIRECTORIES = '{modules,store,sync,i18n,dev}';
 const APP_TEST_DIRECTORIES = '{acceptance,screens,components,platform}';
+const EMULATOR_TEST_DIRECTORIES = '{rules,functions,api}';
 
 const esmPackages =
-  'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify|@formatjs|uuid';
+  'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify|@formatjs|@firebase|uuid';
 const transformIgnorePatterns = [`node_modules/(?!(${esmPackages})/)`];
 
 module.exports = {
@@ -26,6 +27,14 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
       ],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpAppTests.ts'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'emulator',
+      testEnvironment: 'node',
+      resolver: '<rootDir>/__tests__/support/emulator/resolveFirebaseForPhone.js',
+      testMatch: [`<rootDir>/__tests__/${EMULATOR_TEST_DIRECTORIES}/**/*.test.ts`],
+      setupFiles: ['<rootDir>/__tests__/support/emulator/setUpEmulatorTests.ts'],
       transformIgnorePatterns,
     },
   ],

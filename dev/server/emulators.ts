@@ -1,0 +1,77 @@
+import { mkdir, symlink, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { context as createBuildContext } from 'esbuild';
+import deployedConfig from '../../firebase.json';
+import { DEMO_PROJECT_ID } from '../firebase/project';
+import { LOOPBACK_HOST, type Ports } from '../ports';
+import { createEmulatorEnvironment } from './emulatorEnvironment';
+import { registerCleanup } from './lifecycle';
+import { startServerProcess } from './processes';
+import { ROOT_DIRECTORY, type Stack } from './stack';
+
+function buildEmulatorConfig(ports: Ports): object {
+  const host = LOOPBACK_HOST;
+  return {
+    firestore: { rules: deployedConfig.firestore.rules },
+    functions: { source: 'functions', runtime: deployedConfig.functions.runtime },
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+      functions: { host, port: ports.functions },
+      hub: { host, port: ports.hub },
+      logging: { host, port: ports.logging },
+      eventarc: { host, port: ports.eventarc },
+      tasks: { host, port: ports.tasks },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+}
+
+/** Bundles dev/functions into `outputDirectory` now and after each change to its sources. */
+async function watchFunctions(outputDirectory: string): Promise<void> {
+  const buildContext = await createBuildContext({
+    entryPoints: [join(ROOT_DIRECTORY, 'dev/functions/index.ts')],
+    outdir: outputDirectory,
+    bundle: true,
+    platform: 'node',
+    // The emulator loads its own instance of these two.
+    external: ['firebase-admin', 'firebase-functions'],
+  });
+  registerCleanup(() => buildContext.dispose());
+  await buildContext.rebuild();
+  await buildContext.watch();
+  const manifest = { dependencies: { 'firebase-admin': '*', 'firebase-functions': '*' } };
+  await writeFile(join(outputDirectory, 'package.json'), JSON.stringify(manifest));
+}
+
+/**
+ * The CLI reads ports only from firebase.json, so each stack generates a project directory.
+ * Data is loaded from `dataDirectory` and saved there on exit.
+ */
+export async function startEmulators(stack: Stack, dataDirectory?: string): Promise<void> {
+  const { ports, workingDirectory } = stack;
+  const rulesPath = deployedConfig.firestore.rules;
+  await symlink(join(ROOT_DIRECTORY, rulesPath), join(workingDirectory, rulesPath));
+  await writeFile(
+    join(workingDirectory, 'firebase.json'),
+    JSON.stringify(buildEmulatorConfig(ports)),
+  );
+  await watchFunctions(join(workingDirectory, 'functions'));
+  if (dataDirectory) await mkdir(dirname(dataDirectory), { recursive: true });
+
+  await startServerProcess({
+    name: 'Firebase emulators',
+    commandLine: [
+      'firebase',
+      'emulators:start',
+      '--only=auth,firestore,functions',
+      `--project=${DEMO_PROJECT_ID}`,
+      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+    ],
+    cwd: workingDirectory,
+    env: await createEmulatorEnvironment(ports),
+    readyPattern: /All emulators ready/,
+    logPath: stack.emulatorLogPath,
+  });
+}

@@ -1,0 +1,59 @@
+import type { FieldsOf } from '../records/types';
+import type { EntryTotals } from './types';
+
+export function createEmptyTotals(): EntryTotals {
+  return {
+    incomeMinor: 0,
+    paymentCount: 0,
+    spendingMinor: 0,
+    expenseCount: 0,
+    billSpendingMinor: 0,
+    excludedIncomeMinor: 0,
+    excludedSpendingMinor: 0,
+    taxReservedMinor: 0,
+    taxedPaymentCount: 0,
+    emergencyReservedMinor: 0,
+    emergencyPaymentCount: 0,
+  };
+}
+
+/** Adds `entry` to `totals` in place, or removes it when `sign` is -1. */
+export function addEntryToTotals(
+  totals: EntryTotals,
+  entry: FieldsOf<'entries'>,
+  sign: 1 | -1 = 1,
+): void {
+  const amountMinor = sign * entry.amountMinor;
+  if (entry.type === 'expense') {
+    totals.spendingMinor += amountMinor;
+    totals.expenseCount += sign;
+    if (entry.billId !== null) totals.billSpendingMinor += amountMinor;
+    if (!entry.affectsBalance) totals.excludedSpendingMinor += amountMinor;
+    return;
+  }
+  totals.incomeMinor += amountMinor;
+  totals.paymentCount += sign;
+  if (!entry.affectsBalance) totals.excludedIncomeMinor += amountMinor;
+  totals.taxReservedMinor += sign * entry.taxReservedMinor;
+  if (entry.taxReservedMinor > 0) totals.taxedPaymentCount += sign;
+  totals.emergencyReservedMinor += sign * entry.emergencyReservedMinor;
+  if (entry.emergencyReservedMinor > 0) totals.emergencyPaymentCount += sign;
+}
+
+export function sumTotals(summaries: readonly EntryTotals[]): EntryTotals {
+  const totals = createEmptyTotals();
+  for (const summary of summaries) {
+    totals.incomeMinor += summary.incomeMinor;
+    totals.paymentCount += summary.paymentCount;
+    totals.spendingMinor += summary.spendingMinor;
+    totals.expenseCount += summary.expenseCount;
+    totals.billSpendingMinor += summary.billSpendingMinor;
+    totals.excludedIncomeMinor += summary.excludedIncomeMinor;
+    totals.excludedSpendingMinor += summary.excludedSpendingMinor;
+    totals.taxReservedMinor += summary.taxReservedMinor;
+    totals.taxedPaymentCount += summary.taxedPaymentCount;
+    totals.emergencyReservedMinor += summary.emergencyReservedMinor;
+    totals.emergencyPaymentCount += summary.emergencyPaymentCount;
+  }
+  return totals;
+}

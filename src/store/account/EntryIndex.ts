@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { getMonth } from '../../modules/dates/months';
 import type { IsoMonth } from '../../modules/dates/types';
 import {
   addEntryToDays,
@@ -31,7 +33,9 @@ interface StoredMonth {
   billPayments: readonly BillPayment[];
 }
 
-export const getEntryMonth = (entry: Entry): IsoMonth => entry.date.slice(0, 7);
+function affectsIndex({ previous, next }: RecordChange): boolean {
+  return !shallow({ ...previous, revision: next.revision }, next);
+}
 
 /** Adds a month's index values to `batch`. Returns null when the month has no entries left. */
 export function stageMonth(
@@ -95,8 +99,11 @@ export class EntryIndex {
   /** Adds the index values for `changes` to `batch`. Call the result once `batch` is stored. */
   stageChanges(batch: WriteBatch, changes: readonly RecordChange[]): () => void {
     const entryChanges = changes.filter(change => change.collection === 'entries');
-    if (entryChanges.length === 0) return () => {};
-    const changedDays = this.applyChanges(entryChanges);
+    const evictEntries = (): void =>
+      entryChanges.forEach(({ next }) => this.entryCache.delete(next.id));
+    const indexChanges = entryChanges.filter(affectsIndex);
+    if (indexChanges.length === 0) return evictEntries;
+    const changedDays = this.applyChanges(indexChanges);
     const changedMonths = new Map<IsoMonth, StoredMonth | null>();
     changedDays.forEach((days, month) => changedMonths.set(month, stageMonth(batch, month, days)));
     const months = [
@@ -112,8 +119,8 @@ export class EntryIndex {
         if (storedMonth) this.storedMonths.set(month, storedMonth);
         else this.storedMonths.delete(month);
       });
-      for (const { previous, next } of entryChanges) {
-        this.entryCache.delete(next.id);
+      evictEntries();
+      for (const { previous, next } of indexChanges) {
         if ((previous as Entry | undefined)?.billId ?? (next as Entry).billId) {
           this.billPaymentCache.clear();
         }
@@ -125,7 +132,7 @@ export class EntryIndex {
     const changedDays = new Map<IsoMonth, readonly DayIndex[]>();
     const updateDays = (entry: Entry | undefined, update: typeof removeEntryFromDays): void => {
       if (entry?.deletedAt !== null) return;
-      const month = getEntryMonth(entry);
+      const month = getMonth(entry.date);
       const days = update(changedDays.get(month) ?? this.getDays(month), entry);
       if (!days) throw new CorruptValueError(getDaysKey(month));
       changedDays.set(month, days);

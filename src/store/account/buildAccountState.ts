@@ -59,7 +59,7 @@ export function buildAccountState(database: AccountDatabase, ledger: Ledger): Ac
     lastSyncedAt,
     entitlement,
     smartTaxTable: smartTax?.currency === ledger.settings.currency ? smartTax.table : null,
-    unreadableRecordCount: database.unreadableRecords.length,
+    unreadableRecordCount: database.unreadableRecords.filter(item => !item.isDismissed).length,
     rebuild: null,
   };
 }

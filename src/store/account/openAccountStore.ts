@@ -115,7 +115,14 @@ export function openAccountStore(rawStorage: KeyValueStorage, clock: Clock): Acc
         if (changes.length > 0) source.write({ changes });
       }),
     dismissUnreadableRecords: () =>
-      accessDatabase(source => source.write({ unreadableRecords: [] })),
+      accessDatabase(source => {
+        const unreadableRecords = source.unreadableRecords.map(item => ({
+          ...item,
+          isDismissed: true,
+        }));
+        source.write({ unreadableRecords });
+      }),
+    isClosed: () => isClosed,
     close: () => {
       isClosed = true;
     },

@@ -1,8 +1,9 @@
+import { getMonth } from '../../modules/dates/months';
 import type { IsoMonth } from '../../modules/dates/types';
 import { addEntryToDays, type DayIndex } from '../../modules/ledger/monthIndex';
 import type { CollectionName, Entry } from '../../modules/records/types';
 import { LISTED_COLLECTION_NAMES, stageIdList } from './collectionIndex';
-import { getEntryMonth, stageMonth } from './EntryIndex';
+import { stageMonth } from './EntryIndex';
 import { CorruptValueError } from './errors';
 import type { JournaledStorage, WriteBatch } from './JournaledStorage';
 import { isPending, OUTBOX_PAGE_SIZE, stageNewPages } from './outbox';
@@ -15,8 +16,8 @@ import {
   parseRecordKey,
   UNREADABLE_LIST_KEY,
 } from './storageKeys';
-import { encodeIndexValue, readRecord } from './storedValues';
-import type { RecordReference, StoredRecord } from './types';
+import { decodeIndexValue, encodeIndexValue, readRecord } from './storedValues';
+import type { RecordReference, StoredRecord, UnreadableRecord } from './types';
 
 const KEYS_PER_SLICE = 25;
 const SCAN_PROGRESS_SHARE = 0.95;
@@ -48,11 +49,25 @@ function scanRecord(storage: JournaledStorage, scan: RecordScan, reference: Reco
   if (isPending(record)) scan.pendingRecords.push(reference);
   if (record?.deletedAt !== null) return;
   if (reference.collection === 'entries') {
-    const month = getEntryMonth(record as Entry);
+    const month = getMonth((record as Entry).date);
     scan.daysByMonth.set(month, addEntryToDays(scan.daysByMonth.get(month) ?? [], record as Entry));
   } else {
     scan.listedRecords.get(reference.collection)?.push(record);
   }
+}
+
+function listUnreadableRecords(storage: JournaledStorage, scan: RecordScan): UnreadableRecord[] {
+  const storedList = decodeIndexValue(storage.getString(UNREADABLE_LIST_KEY) ?? '') ?? [];
+  const records = new Map(
+    (storedList as UnreadableRecord[]).map(item => [getRecordKey(item), item]),
+  );
+  scan.quarantinedRecords.forEach((reference, key) => {
+    const record = readRecord(storage, reference);
+    const wasRecovered = record !== undefined && !isPending(record);
+    const isDismissed = records.get(key)?.isDismissed ?? false;
+    if (!wasRecovered) records.set(key, { ...reference, checkedAt: null, isDismissed });
+  });
+  return [...records.values()];
 }
 
 /**
@@ -84,7 +99,7 @@ export function* rebuildIndex(
     const reference = parseRecordKey(key, 'records');
     if (reference) {
       scanRecord(storage, scan, reference);
-    } else if (key.startsWith(INDEX_PREFIX)) {
+    } else if (key.startsWith(INDEX_PREFIX) && key !== UNREADABLE_LIST_KEY) {
       writeBatch(batch => batch.set(key, null));
     } else {
       const quarantined = parseRecordKey(key, 'quarantine');
@@ -105,10 +120,7 @@ export function* rebuildIndex(
   writeBatch(batch => {
     scan.listedRecords.forEach((records, collection) => stageIdList(batch, collection, records));
     const outbox = { pendingCount: scan.pendingRecords.length, pageNumbers };
-    // A quarantined record that has an accepted copy again was recovered by an earlier sync.
-    const unreadableRecords = [...scan.quarantinedRecords.values()]
-      .filter(reference => !readRecord(storage, reference)?.revision)
-      .map(reference => ({ ...reference, checkedAt: null }));
+    const unreadableRecords = listUnreadableRecords(storage, scan);
     batch.set(OUTBOX_KEY, encodeIndexValue(outbox));
     batch.set(UNREADABLE_LIST_KEY, encodeIndexValue(unreadableRecords));
     batch.set(MONTH_LIST_KEY, encodeIndexValue([...scan.daysByMonth.keys()].sort()));

@@ -22,6 +22,7 @@ export interface RecordChange {
 export interface UnreadableRecord extends RecordReference {
   /** When sync last read the server's copy, in epoch milliseconds; null until it has. */
   checkedAt: number | null;
+  isDismissed: boolean;
 }
 
 export interface AccountState {
@@ -54,10 +55,11 @@ export interface AccountStore {
   commit(writes: readonly RecordWrite[]): void;
   /** Resolves once `state.rebuild` is null. Restarts a rebuild that failed on a full disk. */
   waitUntilReady(): Promise<void>;
-  /** Stops reporting unreadable records. Their raw values stay in storage. */
+  /** Stops counting the current unreadable records. Sync still tries to recover them. */
   dismissUnreadableRecords(): void;
   /** Ends all writes to the storage, including those of a running sync or rebuild. */
   close(): void;
+  isClosed(): boolean;
   /** For sync: runs `operation`, then publishes the state. `now` is in epoch milliseconds. */
   accessDatabase<Result>(operation: (database: AccountDatabase, now: number) => Result): Result;
 }

@@ -36,3 +36,8 @@ export function toIsoDate(instant: Date | number): IsoDate {
 export function toLocalDate(date: IsoDate, hour = 12): Date {
   return dayjs(date).hour(hour).toDate();
 }
+
+/** An ascending sort comparator for dates or months. */
+export function compareDates(first: IsoDate, second: IsoDate): number {
+  return Number(first > second) - Number(first < second);
+}

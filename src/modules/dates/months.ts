@@ -20,6 +20,11 @@ export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
   return `${padNumber(year, 4)}-${padNumber((monthIndex % MONTHS_PER_YEAR) + 1, 2)}`;
 }
 
+/** `endMonth` minus `startMonth`; negative when `endMonth` is earlier. */
+export function countMonthsBetween(startMonth: IsoMonth, endMonth: IsoMonth): number {
+  return toMonthIndex(endMonth) - toMonthIndex(startMonth);
+}
+
 /** The `monthCount` months that end with `endMonth`, ascending. */
 export function listMonths(endMonth: IsoMonth, monthCount: number): IsoMonth[] {
   return Array.from({ length: monthCount }, (_, index) =>

@@ -1,5 +1,6 @@
+import type { IsoMonth } from '../dates/types';
 import type { FieldsOf } from '../records/types';
-import type { EntryTotals } from './types';
+import type { EntryTotals, MonthSummary } from './types';
 
 export function createEmptyTotals(): EntryTotals {
   return {
@@ -15,6 +16,10 @@ export function createEmptyTotals(): EntryTotals {
     emergencyReservedMinor: 0,
     emergencyPaymentCount: 0,
   };
+}
+
+export function createEmptyMonth(month: IsoMonth): MonthSummary {
+  return { ...createEmptyTotals(), month, incomeByStream: {}, spendingByCategory: {} };
 }
 
 /** Adds `entry` to `totals` in place, or removes it when `sign` is -1. */

@@ -3,7 +3,7 @@ const APP_TEST_DIRECTORIES = '{acceptance,screens,components,platform}';
 const EMULATOR_TEST_DIRECTORIES = '{rules,functions,api}';
 
 const esmPackages =
-  'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify|@formatjs|@firebase|uuid';
+  'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify|@firebase|uuid';
 const transformIgnorePatterns = [`node_modules/(?!(${esmPackages})/)`];
 
 module.exports = {

@@ -1,0 +1,4 @@
+export const platform = {
+  datePickerTitle: 'Choose a date',
+  reminderChannelName: 'Reminders',
+};

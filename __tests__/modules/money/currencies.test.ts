@@ -1,0 +1,32 @@
+import { findCurrency, searchCurrencies } from '../../../src/modules/money/currencies';
+
+function searchCodes(query: string, preferredCodes?: string[]) {
+  return searchCurrencies(query, preferredCodes).map(({ code }) => code);
+}
+
+describe('currencies', () => {
+  it.each(['XAU', 'XXX', 'XTS', 'XDR', 'USN', 'CLF'])('omits the non-spendable code %s', code => {
+    expect(findCurrency(code)).toBeUndefined();
+  });
+
+  it.each([
+    ['brl', 'BRL'],
+    ['  RÉAL ', 'BRL'],
+    ['bolivar', 'VES'],
+    ["pa'anga", 'TOP'],
+    ['japan', 'JPY'],
+    ['senegal', 'XOF'],
+  ])('finds %j', (query, code) => {
+    expect(searchCodes(query)).toContain(code);
+  });
+
+  it('ranks a code above a name', () => {
+    expect(searchCodes('rub').slice(0, 2)).toEqual(['RUB', 'AWG']);
+  });
+
+  it('lists preferred currencies first, once', () => {
+    const codes = searchCodes('', ['INR', 'XXX']);
+    expect(codes[0]).toBe('INR');
+    expect(codes).toHaveLength(searchCodes('').length);
+  });
+});

@@ -44,7 +44,7 @@ service cloud.firestore {
       return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
 
-    // A pattern counts code points, as the app does. size() counts an emoji as two.
+    // A pattern counts code points, as the app does, so an emoji is one character.
     function isName(value) {
       return value.matches('(?s).{1,40}');
     }

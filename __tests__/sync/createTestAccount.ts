@@ -1,18 +1,11 @@
 import { createMemoryServer } from '../../dev/fakes/memoryServer';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
-import type { Ledger } from '../../src/modules/ledger/types';
-import type { Entry } from '../../src/modules/records/types';
 import { runSync } from '../../src/sync/runSync';
 import type { SyncOptions } from '../../src/sync/types';
 import { createTestStore } from '../support/createTestStore';
+import { listEntries } from '../support/listEntries';
 
 export const UID = 'user-1';
-
-export function listEntries(ledger: Ledger) {
-  return ledger.months
-    .flatMap(({ month }) => ledger.getDays(month))
-    .flatMap(day => day.entryIds.map(id => ledger.getEntry(id) as Entry));
-}
 
 /** One account on a memory server, with two devices that have not synced yet. */
 export function createTestAccount() {

@@ -41,29 +41,46 @@ async function commitWrites(
   return true;
 }
 
+/** Sends `writes` in one transaction or, if that is refused, one at a time. Resolves to the refused. */
+async function pushPage(
+  context: SyncContext,
+  epoch: string,
+  writes: readonly OutboxWrite[],
+): Promise<OutboxWrite[]> {
+  if (writes.length > 1 && (await commitWrites(context, epoch, writes))) return [];
+  const refusedWrites: OutboxWrite[] = [];
+  for (const write of writes) {
+    if (!(await commitWrites(context, epoch, [write]))) refusedWrites.push(write);
+  }
+  return refusedWrites;
+}
+
 /**
- * Pushes each outbox page in one transaction, and the records of a refused page one at a time.
- * It continues with records saved in the meantime, and ends when only refused ones remain.
- * Resolves to whether any record was refused.
+ * Pushes the outbox, including records saved in the meantime, until only refused records remain.
+ * Resolves to whether any does.
  */
 export async function pushOutbox(context: SyncContext, epoch: string): Promise<boolean> {
   const { store, yieldFrame } = context;
   const refusedVersionKeys = new Set<string>();
-  let hasSentWrites = true;
-  while (hasSentWrites) {
-    hasSentWrites = false;
-    for (const pageNumber of store.accessDatabase(({ outbox }) => outbox.pageNumbers)) {
-      await yieldFrame();
-      const writes = store
-        .accessDatabase(database => database.compactOutboxPage(pageNumber))
-        .filter(write => !refusedVersionKeys.has(getVersionKey(write)));
-      if (writes.length === 0) continue;
-      hasSentWrites = true;
-      if (writes.length > 1 && (await commitWrites(context, epoch, writes))) continue;
-      for (const write of writes) {
-        const isAccepted = await commitWrites(context, epoch, [write]);
-        if (!isAccepted) refusedVersionKeys.add(getVersionKey(write));
-      }
+  let pageNumber = 0;
+  let hasSentWrites = false;
+  for (;;) {
+    await yieldFrame();
+    // The page list is read each time, because saves extend it and a rebuild renumbers it.
+    const page = store.accessDatabase(database => {
+      pageNumber = database.outbox.pageNumbers.find(candidate => candidate > pageNumber) ?? 0;
+      return pageNumber === 0 ? null : database.compactOutboxPage(pageNumber);
+    });
+    if (page) {
+      const writes = page.filter(write => !refusedVersionKeys.has(getVersionKey(write)));
+      const refusedWrites = await pushPage(context, epoch, writes);
+      refusedWrites.forEach(write => refusedVersionKeys.add(getVersionKey(write)));
+      hasSentWrites ||= writes.length > 0;
+    } else if (hasSentWrites) {
+      // Another pass removes the acknowledged pages and finds the edits made during this one.
+      hasSentWrites = false;
+    } else {
+      break;
     }
   }
   return refusedVersionKeys.size > 0 && store.state.getState().pendingCount > 0;

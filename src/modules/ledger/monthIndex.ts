@@ -1,12 +1,7 @@
 import type { IsoMonth } from '../dates/types';
 import type { Entry } from '../records/types';
-import {
-  UNASSIGNED_KEY,
-  type DaySummary,
-  type EntryTotals,
-  type GroupTotal,
-  type MonthSummary,
-} from './types';
+import { addEntryToTotals, createEmptyTotals, sumTotals } from './entryTotals';
+import { UNASSIGNED_KEY, type DaySummary, type GroupTotal, type MonthSummary } from './types';
 
 type DayGroup = readonly [key: string, amountMinor: number, entryCount: number];
 export type BillPayment = readonly [billId: string, billMonth: IsoMonth, entryId: string];
@@ -21,21 +16,6 @@ export interface DayIndex extends DaySummary {
 }
 
 type Sign = 1 | -1;
-
-const ZERO_TOTALS: EntryTotals = {
-  incomeMinor: 0,
-  paymentCount: 0,
-  spendingMinor: 0,
-  expenseCount: 0,
-  billSpendingMinor: 0,
-  excludedIncomeMinor: 0,
-  excludedSpendingMinor: 0,
-  taxReservedMinor: 0,
-  taxedPaymentCount: 0,
-  emergencyReservedMinor: 0,
-  emergencyPaymentCount: 0,
-};
-const TOTAL_KEYS = Object.keys(ZERO_TOTALS) as (keyof EntryTotals)[];
 
 function updateGroups(
   groups: readonly DayGroup[],
@@ -53,24 +33,13 @@ function updateGroups(
 /** Returns a copy of `day` with `entry` added to (sign 1) or subtracted from (sign -1) its totals. */
 function updateTotals(day: DayIndex, entry: Entry, sign: Sign): DayIndex {
   const next = { ...day };
-  const amountMinor = sign * entry.amountMinor;
+  addEntryToTotals(next, entry, sign);
   if (entry.type === 'payment') {
-    next.incomeMinor += amountMinor;
-    next.paymentCount += sign;
-    next.taxReservedMinor += sign * entry.taxReservedMinor;
-    next.emergencyReservedMinor += sign * entry.emergencyReservedMinor;
-    if (entry.taxReservedMinor > 0) next.taxedPaymentCount += sign;
-    if (entry.emergencyReservedMinor > 0) next.emergencyPaymentCount += sign;
-    if (!entry.affectsBalance) next.excludedIncomeMinor += amountMinor;
     next.streamGroups = updateGroups(day.streamGroups, entry.streamId, entry, sign);
     return next;
   }
-  next.spendingMinor += amountMinor;
-  next.expenseCount += sign;
-  if (!entry.affectsBalance) next.excludedSpendingMinor += amountMinor;
   next.categoryGroups = updateGroups(day.categoryGroups, entry.categoryId, entry, sign);
   if (entry.billId !== null && entry.billMonth !== null) {
-    next.billSpendingMinor += amountMinor;
     next.billPayments =
       sign === 1
         ? [...day.billPayments, [entry.billId, entry.billMonth, entry.id]]
@@ -112,7 +81,7 @@ export function addEntryToDays(days: readonly DayIndex[], entry: Entry): DayInde
   const existingDay = days[dayIndex]?.date === entry.date ? days[dayIndex] : undefined;
   const day = existingDay ?? {
     date: entry.date,
-    ...ZERO_TOTALS,
+    ...createEmptyTotals(),
     entryIds: [],
     createdAts: [],
     streamGroups: [],
@@ -158,11 +127,9 @@ function sumGroups(
 }
 
 export function summarizeMonth(month: IsoMonth, days: readonly DayIndex[]): MonthSummary {
-  const totals = { ...ZERO_TOTALS };
-  for (const key of TOTAL_KEYS) totals[key] = days.reduce((sum, day) => sum + day[key], 0);
   return {
     month,
-    ...totals,
+    ...sumTotals(days),
     incomeByStream: sumGroups(days, 'streamGroups'),
     spendingByCategory: sumGroups(days, 'categoryGroups'),
   };

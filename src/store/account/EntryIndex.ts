@@ -60,6 +60,8 @@ export class EntryIndex {
   private readonly storedMonths = new Map<IsoMonth, StoredMonth>();
   private readonly daysCache = new Map<IsoMonth, readonly DayIndex[]>();
   private readonly entryCache = new Map<string, Entry>();
+  /** The ids in the days read so far. Each has a stored record, if only a tombstone. */
+  private readonly indexedIds = new Set<string>();
   private readonly billPaymentCache = new Map<string, ReadonlyMap<IsoMonth, readonly string[]>>();
 
   constructor(private readonly storage: StorageReader) {
@@ -72,8 +74,7 @@ export class EntryIndex {
 
   getDays(month: IsoMonth): readonly DayIndex[] {
     if (!this.storedMonths.has(month)) return NO_DAYS;
-    const days =
-      this.daysCache.get(month) ?? readIndexValue<DayIndex[]>(this.storage, getDaysKey(month));
+    const days = this.daysCache.get(month) ?? this.readDays(month);
     this.daysCache.set(month, days);
     return days;
   }
@@ -82,9 +83,8 @@ export class EntryIndex {
     const cachedEntry = this.entryCache.get(id);
     if (cachedEntry) return cachedEntry;
     const reference = { collection: 'entries', id } as const;
-    const entry =
-      readRecord(this.storage, reference) ??
-      (this.isListed(id) ? readIndexedRecord(this.storage, reference) : undefined);
+    const read = this.indexedIds.has(id) ? readIndexedRecord : readRecord;
+    const entry = read(this.storage, reference);
     if (entry?.deletedAt !== null) return undefined;
     if (this.entryCache.size >= MAX_CACHED_ENTRY_COUNT) this.entryCache.clear();
     this.entryCache.set(id, entry);
@@ -144,8 +144,10 @@ export class EntryIndex {
     return changedDays;
   }
 
-  private isListed(id: string): boolean {
-    return [...this.daysCache.values()].some(days => days.some(day => day.entryIds.includes(id)));
+  private readDays(month: IsoMonth): DayIndex[] {
+    const days = readIndexValue<DayIndex[]>(this.storage, getDaysKey(month));
+    days.forEach(day => day.entryIds.forEach(id => this.indexedIds.add(id)));
+    return days;
   }
 
   private groupBillPayments(): void {

@@ -11,6 +11,15 @@ function sumField(entries: Entry[], field: Extract<keyof Entry, `${string}Minor`
   return entries.reduce((sum, entry) => sum + entry[field], 0);
 }
 
+function sumByDay(entries: Entry[], field: 'taxReservedMinor' | 'emergencyReservedMinor') {
+  return Array.from({ length: 31 }, (_, index) =>
+    sumField(
+      entries.filter(entry => Number(entry.date.slice(8)) === index + 1),
+      field,
+    ),
+  );
+}
+
 const listPayments = (entries: Entry[]) => entries.filter(entry => entry.type === 'payment');
 const listExpenses = (entries: Entry[]) => entries.filter(entry => entry.type === 'expense');
 const listBillExpenses = (entries: Entry[]) => listExpenses(entries).filter(entry => entry.billId);
@@ -51,6 +60,10 @@ export function sumEntries(entries: Entry[]) {
     months: groupEntries(entries, entry => entry.date.slice(0, 7)).map(([month, group]) => ({
       month,
       ...calculateTotals(group),
+      reservedByDay: {
+        taxReservedMinor: sumByDay(listPayments(group), 'taxReservedMinor'),
+        emergencyReservedMinor: sumByDay(listPayments(group), 'emergencyReservedMinor'),
+      },
       incomeByStream: calculateGroupTotals(listPayments(group), 'streamId'),
       spendingByCategory: calculateGroupTotals(listExpenses(group), 'categoryId'),
     })),

@@ -23,6 +23,19 @@ test.each([
   expect(restarted.getState().unreadableRecordCount).toBe(0);
 });
 
+test('a record lost together with the index is pulled again', async () => {
+  const { phone, createDevice } = createTestAccount();
+  phone.commit([writeEntry('lunch')]);
+  await phone.sync();
+  phone.storage.remove('records/entries/lunch');
+  phone.storage.remove('index/months');
+  const restarted = createDevice(phone.storage);
+
+  await restarted.sync();
+
+  expect(restarted.listEntryIds()).toEqual(['lunch']);
+});
+
 test('a corrupt record that the push finds does not block the others', async () => {
   const { phone, server } = createTestAccount();
   phone.commit([writeEntry('lunch'), writeEntry('dinner')]);

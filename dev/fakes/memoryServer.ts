@@ -1,6 +1,6 @@
 import type { SmartTaxTable } from '../../src/modules/records/smartTaxRates';
 import type { CollectionName } from '../../src/modules/records/types';
-import { COLLECTION_NAMES } from '../../src/store/account/syncState';
+import { COLLECTION_NAMES } from '../../src/store/account/storageKeys';
 import type { RemoteDocument, RemoteStore, RemoteWrite } from '../../src/sync/RemoteStore';
 import {
   createMemoryRemoteStore,

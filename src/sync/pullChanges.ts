@@ -1,5 +1,6 @@
 import type { CollectionName } from '../modules/records/types';
-import { COLLECTION_NAMES, type SyncState } from '../store/account/syncState';
+import { COLLECTION_NAMES } from '../store/account/storageKeys';
+import type { SyncState } from '../store/account/syncState';
 import { mergeDocuments } from './mergeDocuments';
 import type { SyncContext } from './types';
 

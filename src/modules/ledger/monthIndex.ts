@@ -1,6 +1,12 @@
 import type { IsoMonth } from '../dates/types';
 import type { Entry } from '../records/types';
-import { addEntryToTotals, createEmptyTotals, sumTotals } from './entryTotals';
+import {
+  addEntryToTotals,
+  addReservedByDay,
+  createEmptyTotals,
+  NOTHING_RESERVED,
+  sumTotals,
+} from './entryTotals';
 import { UNASSIGNED_KEY, type DaySummary, type GroupTotal, type MonthSummary } from './types';
 
 type DayGroup = readonly [key: string, amountMinor: number, entryCount: number];
@@ -130,6 +136,7 @@ export function summarizeMonth(month: IsoMonth, days: readonly DayIndex[]): Mont
   return {
     month,
     ...sumTotals(days),
+    reservedByDay: addReservedByDay(NOTHING_RESERVED, days),
     incomeByStream: sumGroups(days, 'streamGroups'),
     spendingByCategory: sumGroups(days, 'categoryGroups'),
   };

@@ -15,14 +15,8 @@ import {
   type Outbox,
 } from './outbox';
 import { getRecordKey, OUTBOX_KEY, SYNC_STATE_KEY, UNREADABLE_LIST_KEY } from './storageKeys';
-import {
-  encodeIndexValue,
-  parseStoredValue,
-  readIndexedRecord,
-  readIndexValue,
-  readRecord,
-} from './storedValues';
-import { INITIAL_SYNC_STATE, syncStateSchema, type SyncState } from './syncState';
+import { encodeIndexValue, readIndexedRecord, readIndexValue, readRecord } from './storedValues';
+import { INITIAL_SYNC_STATE, readSyncState, type SyncState } from './syncState';
 import type { RecordChange, RecordReference, StoredRecord, UnreadableRecord } from './types';
 
 interface DatabaseUpdate {
@@ -55,7 +49,7 @@ export class AccountDatabase {
     this.unreadableRecords = readIndexValue(storage, UNREADABLE_LIST_KEY);
     // Without a sync state the next sync compares every record with the server. Settings are pulled
     // last, so an onboarded account has been restored and stays usable offline.
-    this.syncState = parseStoredValue(storage.getString(SYNC_STATE_KEY), syncStateSchema) ?? {
+    this.syncState = readSyncState(storage) ?? {
       ...INITIAL_SYNC_STATE,
       hasRestored: this.settings.onboardingDate !== null,
     };

@@ -1,14 +1,13 @@
 import { DEFAULT_SETTINGS, type Settings } from '../../modules/records/settings';
 import type { CollectionName, RecordOf } from '../../modules/records/types';
 import type { WriteBatch } from './JournaledStorage';
-import { getIdListKey } from './storageKeys';
+import { COLLECTION_NAMES, getIdListKey } from './storageKeys';
 import {
   encodeIndexValue,
   readIndexedRecord,
   readIndexValue,
   type StorageReader,
 } from './storedValues';
-import { COLLECTION_NAMES } from './syncState';
 import type { RecordChange, StoredRecord } from './types';
 
 type ListedCollectionName = Exclude<CollectionName, 'entries'>;

@@ -60,14 +60,14 @@ export function openAccountStore(rawStorage: KeyValueStorage, clock: Clock): Acc
         await yieldFrame();
         assertOpen();
       }
+      missingRecords.length = 0;
+      loadDatabase();
     } catch (error) {
       if (!isClosed) state.setState({ rebuild: { progress: 0, hasFailed: true } });
       throw error;
     } finally {
       runningRebuild = null;
     }
-    missingRecords.length = 0;
-    loadDatabase();
   }
 
   async function waitUntilReady(): Promise<void> {

@@ -14,9 +14,11 @@ import {
   MONTH_LIST_KEY,
   OUTBOX_KEY,
   parseRecordKey,
+  SYNC_STATE_KEY,
   UNREADABLE_LIST_KEY,
 } from './storageKeys';
 import { decodeIndexValue, encodeIndexValue, readRecord } from './storedValues';
+import { readSyncState } from './syncState';
 import type { RecordReference, StoredRecord, UnreadableRecord } from './types';
 
 const KEYS_PER_SLICE = 25;
@@ -123,6 +125,10 @@ export function* rebuildIndex(
     const unreadableRecords = listUnreadableRecords(storage, scan);
     batch.set(OUTBOX_KEY, encodeIndexValue(outbox));
     batch.set(UNREADABLE_LIST_KEY, encodeIndexValue(unreadableRecords));
+    // The damage may also have removed records without a trace. A null epoch makes the next sync
+    // compare every record with the server.
+    const syncState = readSyncState(storage);
+    if (syncState) batch.set(SYNC_STATE_KEY, JSON.stringify({ ...syncState, epoch: null }));
     batch.set(MONTH_LIST_KEY, encodeIndexValue([...scan.daysByMonth.keys()].sort()));
   });
 }

@@ -3,6 +3,8 @@ import { RECORD_SCHEMAS } from '../../modules/records/schemas';
 import type { CollectionName } from '../../modules/records/types';
 import type { RecordReference } from './types';
 
+export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const JOURNAL_KEY = 'journal';
 export const SYNC_STATE_KEY = 'syncState';

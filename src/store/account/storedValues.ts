@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { RECORD_SCHEMAS } from '../../modules/records/schemas';
 import type { CollectionName, RecordOf } from '../../modules/records/types';
 import type { KeyValueStorage } from '../../platform/interfaces/storage';
@@ -9,19 +8,12 @@ import type { RecordReference, StoredRecord } from './types';
 export type StorageReader = Pick<KeyValueStorage, 'getString'>;
 
 /** Returns undefined when `text` is not JSON. */
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
     return undefined;
   }
-}
-
-export function parseStoredValue<Value>(
-  text: string | undefined,
-  schema: z.ZodType<Value>,
-): Value | undefined {
-  return text === undefined ? undefined : schema.safeParse(parseJson(text)).data;
 }
 
 /** Returns undefined unless `value` is a valid record with the given id. */

@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { RECORD_SCHEMAS } from '../../modules/records/schemas';
 import { smartTaxTableSchema } from '../../modules/records/smartTaxRates';
-import type { CollectionName } from '../../modules/records/types';
-
-export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+import { COLLECTION_NAMES, SYNC_STATE_KEY } from './storageKeys';
+import { parseJson, type StorageReader } from './storedValues';
 
 /** The position of an unfinished pull. */
 const pullCheckpointSchema = z.object({
@@ -14,7 +12,7 @@ const pullCheckpointSchema = z.object({
   documentCount: z.int(),
 });
 
-export const syncStateSchema = z.object({
+const syncStateSchema = z.object({
   /** The server epoch that `cursor` belongs to; null before the first sync. */
   epoch: z.string().nullable(),
   /** Every server change up to this revision has been merged. */
@@ -39,3 +37,8 @@ export const INITIAL_SYNC_STATE: SyncState = {
   entitlement: { isPremium: false, premiumExpiresAt: null },
   smartTax: null,
 };
+
+/** Returns undefined when the value is missing or corrupt. */
+export function readSyncState(storage: StorageReader): SyncState | undefined {
+  return syncStateSchema.safeParse(parseJson(storage.getString(SYNC_STATE_KEY) ?? '')).data;
+}

@@ -1,6 +1,13 @@
+import { getDayOfMonth } from '../dates/days';
 import type { IsoMonth } from '../dates/types';
 import type { FieldsOf } from '../records/types';
-import type { EntryTotals, MonthSummary } from './types';
+import type { EntryTotals, MonthSummary, ReservedByDay } from './types';
+
+const ZERO_FOR_EACH_DAY = Array<number>(31).fill(0);
+export const NOTHING_RESERVED: ReservedByDay = {
+  taxReservedMinor: ZERO_FOR_EACH_DAY,
+  emergencyReservedMinor: ZERO_FOR_EACH_DAY,
+};
 
 export function createEmptyTotals(): EntryTotals {
   return {
@@ -19,7 +26,13 @@ export function createEmptyTotals(): EntryTotals {
 }
 
 export function createEmptyMonth(month: IsoMonth): MonthSummary {
-  return { ...createEmptyTotals(), month, incomeByStream: {}, spendingByCategory: {} };
+  return {
+    ...createEmptyTotals(),
+    month,
+    reservedByDay: NOTHING_RESERVED,
+    incomeByStream: {},
+    spendingByCategory: {},
+  };
 }
 
 /** Adds `entry` to `totals` in place, or removes it when `sign` is -1. */
@@ -43,6 +56,26 @@ export function addEntryToTotals(
   if (entry.taxReservedMinor > 0) totals.taxedPaymentCount += sign;
   totals.emergencyReservedMinor += sign * entry.emergencyReservedMinor;
   if (entry.emergencyReservedMinor > 0) totals.emergencyPaymentCount += sign;
+}
+
+/** Returns `base` with the reserves of `sources` added, or removed when `sign` is -1. */
+export function addReservedByDay(
+  base: ReservedByDay,
+  sources: readonly Pick<FieldsOf<'entries'>, 'date' | keyof ReservedByDay>[],
+  sign: 1 | -1 = 1,
+): ReservedByDay {
+  function addAmounts(key: keyof ReservedByDay): number[] {
+    const amounts = base[key].slice();
+    for (const source of sources) {
+      const dayIndex = getDayOfMonth(source.date) - 1;
+      amounts[dayIndex] = (amounts[dayIndex] ?? 0) + sign * source[key];
+    }
+    return amounts;
+  }
+  return {
+    taxReservedMinor: addAmounts('taxReservedMinor'),
+    emergencyReservedMinor: addAmounts('emergencyReservedMinor'),
+  };
 }
 
 export function sumTotals(summaries: readonly EntryTotals[]): EntryTotals {

@@ -42,8 +42,16 @@ export interface GroupTotal {
 /** The key of entries without a stream or category in a `MonthSummary`. It is not a valid id. */
 export const UNASSIGNED_KEY = '_';
 
+/** What the payments of each day of a month reserved, at index `dayOfMonth - 1`. */
+export type ReservedByDay = Record<
+  'taxReservedMinor' | 'emergencyReservedMinor',
+  readonly number[]
+>;
+
 export interface MonthSummary extends EntryTotals {
   month: IsoMonth;
+  /** A reserve's running total needs these for every month with a release, without reading its days. */
+  reservedByDay: ReservedByDay;
   incomeByStream: Readonly<Record<string, GroupTotal>>;
   spendingByCategory: Readonly<Record<string, GroupTotal>>;
 }

@@ -8,8 +8,9 @@ const STARTUP_TIMEOUT_MS = 300_000;
 const SHUTDOWN_TIMEOUT_MS = 60_000;
 
 type CommandLine = readonly [command: string, ...args: string[]];
+type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'env'>;
 
-interface ServerOptions extends Pick<SpawnOptions, 'cwd' | 'env'> {
+interface ServerOptions extends ProcessOptions {
   name: string;
   commandLine: CommandLine;
   /** Matches the output line that reports readiness. */
@@ -26,18 +27,23 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearTimeout(timer);
 }
 
-/** Resolves when the server is ready. If it exits on its own, the script fails. */
-export function startServerProcess(options: ServerOptions): Promise<void> {
-  const { name, commandLine, readyPattern, logPath, echoPattern, cwd, env } = options;
-  const [command, ...args] = commandLine;
+function spawnWithCleanup(
+  [command, ...args]: CommandLine,
+  options: ProcessOptions,
+  onLine: (line: string) => void,
+): ChildProcess {
   // In its own process group it does not receive Ctrl-C, so the cleanups decide the order of stops.
-  const child = spawn(command, args, { cwd, env, detached: true, stdio: 'pipe' });
+  const child = spawn(command, args, { ...options, detached: true, stdio: 'pipe' });
   registerCleanup(() => stopProcess(child));
   child.on('error', failScript);
-  child.on('exit', code =>
-    failScript(new Error(`${name} exited with code ${code}: see ${logPath}`)),
-  );
+  createInterface(child.stdout).on('line', onLine);
+  createInterface(child.stderr).on('line', onLine);
+  return child;
+}
 
+/** Resolves when the server is ready. If it exits on its own, the script fails. */
+export function startServerProcess(options: ServerOptions): Promise<void> {
+  const { name, commandLine, readyPattern, logPath, echoPattern, ...processOptions } = options;
   const log = createWriteStream(logPath);
   return new Promise((resolve, reject) => {
     let isReady = false;
@@ -45,24 +51,29 @@ export function startServerProcess(options: ServerOptions): Promise<void> {
       () => reject(new Error(`${name} did not start in ${STARTUP_TIMEOUT_MS} ms: see ${logPath}`)),
       STARTUP_TIMEOUT_MS,
     );
-    function handleLine(line: string): void {
+    const child = spawnWithCleanup(commandLine, processOptions, line => {
       log.write(`${line}\n`);
       if (isReady && echoPattern?.test(line)) console.log(`[${name}] ${line}`);
       if (!readyPattern.test(line)) return;
       isReady = true;
       clearTimeout(timer);
       resolve();
-    }
-    createInterface(child.stdout).on('line', handleLine);
-    createInterface(child.stderr).on('line', handleLine);
+    });
+    child.on('exit', code =>
+      failScript(new Error(`${name} exited with code ${code}: see ${logPath}`)),
+    );
   });
 }
 
-/** Runs a command on this terminal and resolves to whether it succeeded. */
-export async function runCommand(commandLine: CommandLine): Promise<boolean> {
-  const [command, ...args] = commandLine;
-  const child = spawn(command, args, { stdio: 'inherit' });
-  registerCleanup(() => stopProcess(child));
-  const [exitCode] = await once(child, 'exit');
+/** Prints each output line, passes it to `onLine`, and resolves to whether the command succeeded. */
+export async function runCommand(
+  commandLine: CommandLine,
+  onLine: (line: string) => void,
+): Promise<boolean> {
+  const child = spawnWithCleanup(commandLine, {}, line => {
+    console.log(line);
+    onLine(line);
+  });
+  const [exitCode] = await once(child, 'close');
   return exitCode === 0;
 }

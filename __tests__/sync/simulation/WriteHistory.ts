@@ -36,7 +36,7 @@ export class WriteHistory {
       const updatedAt = Math.max(...versions.map(version => version.updatedAt));
       const record = { ...records.get(key), revision: 0 };
       const isLatest =
-        record.updatedAt === updatedAt &&
+        records.get(key)?.updatedAt === updatedAt &&
         versions.some(version => isDeepStrictEqual(version, record));
       assert.ok(isLatest, `${key} is not at its latest saved version`);
     });

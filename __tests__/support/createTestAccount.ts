@@ -32,8 +32,10 @@ export function listTerms({ terms }: Breakdown) {
 }
 
 /** An onboarded account on the real store, with shorthands for the common actions. */
-export function createTestAccount(onboarding: Partial<OnboardingInput> = {}) {
-  const { store } = createTestStore({ now: `${TODAY}T12:00:00` });
+export function createTestAccount(
+  onboarding: Partial<OnboardingInput> = {},
+  store = createTestStore({ now: `${TODAY}T12:00:00` }).store,
+) {
   let recordCount = 0;
   const createId = () => `record-${++recordCount}`;
   store.commit(

@@ -1,0 +1,5 @@
+export function getRootElement(): HTMLElement {
+  const element = document.getElementById('root');
+  if (!element) throw new Error('The page has no element with id="root".');
+  return element;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../primitives/AppText';
+import { Card } from '../primitives/Card';
+import { TextLink } from '../primitives/TextLink';
+import { Touchable } from '../primitives/Touchable';
+
+interface HeroCardProps {
+  label: string;
+  figure: ReactNode;
+  /** The figure as a screen reader speaks it. */
+  figureText: string;
+  onShowBreakdown: () => void;
+  children?: ReactNode;
+}
+
+/** The card of a screen's dominant figure. The figure and the link both open its breakdown. */
+export function HeroCard({
+  label,
+  figure,
+  figureText,
+  onShowBreakdown,
+  children,
+}: HeroCardProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  return (
+    <Card style={tw`gap-1 p-5`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}>
+        <AppText role="heading" variant="overline" color="foregroundMuted" style={tw`shrink`}>
+          {label}
+        </AppText>
+        <TextLink
+          label={t('common.seeWorking')}
+          accessibilityLabel={t('common.seeWorkingFor', { figure: label })}
+          onPress={onShowBreakdown}
+        />
+      </View>
+      <Touchable
+        aria-label={t('common.labelledValue', { label, value: figureText })}
+        onPress={() => onShowBreakdown()}
+      >
+        {figure}
+      </Touchable>
+      {children}
+    </Card>
+  );
+}

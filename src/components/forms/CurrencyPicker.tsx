@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useServices } from '../../hooks/app/useServices';
+import { searchCurrencies, type Currency } from '../../modules/money/currencies';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../primitives/AppText';
+import { EmptyState } from '../primitives/EmptyState';
+import { Icon } from '../primitives/Icon';
+import { Touchable } from '../primitives/Touchable';
+import { SearchField } from './SearchField';
+
+interface CurrencyPickerProps {
+  value: string;
+  onChange: (currency: string) => void;
+  /** Scrolls away above the search field. */
+  header?: ReactElement;
+}
+
+/** A searchable list that starts with the current currency and the device's own. It fills its screen. */
+export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { locale } = useServices();
+  const [query, setQuery] = useState('');
+  const [preferredCodes] = useState(() => [...new Set([value, ...locale.currencies])]);
+
+  function renderCurrency({ code, name }: Currency): ReactElement {
+    const isSelected = code === value;
+    return (
+      <Touchable
+        role="radio"
+        aria-label={`${name} (${code})`}
+        aria-checked={isSelected}
+        onPress={() => onChange(code)}
+        style={tw.style(
+          'min-h-13 flex-row items-center gap-3 rounded-control border px-4 py-2',
+          isSelected ? 'border-brand bg-brand/20' : 'border-outline bg-cardBackground',
+        )}
+      >
+        <AppText variant="row" color="brandText" style={tw`min-w-10`}>
+          {code}
+        </AppText>
+        <AppText style={tw`flex-1`}>{name}</AppText>
+        {isSelected && <Icon name="checkmark-circle" color="brandText" />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <FlatList
+      data={searchCurrencies(query, preferredCodes)}
+      keyExtractor={({ code }) => code}
+      renderItem={({ item }) => renderCurrency(item)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={tw`gap-2 px-5 pb-3`}
+      ListHeaderComponent={
+        <View style={tw`gap-3 pb-1`}>
+          {query ? null : header}
+          <SearchField
+            label={t('moneyFields.searchCurrencies')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title={t('moneyFields.noCurrencyTitle')}
+          message={t('moneyFields.noCurrencyMessage')}
+        />
+      }
+    />
+  );
+}

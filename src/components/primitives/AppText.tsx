@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../theme/palette';
+import { useTheme } from '../../theme/theme';
+import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'foreground',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}

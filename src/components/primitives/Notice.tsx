@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
+import type { ColorName } from '../../theme/palette';
+import { useTheme } from '../../theme/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { TextLink } from './TextLink';
+
+const TONES = {
+  info: { icon: 'information-circle-outline', color: 'brandText' },
+  warning: { icon: 'warning-outline', color: 'tax' },
+  error: { icon: 'alert-circle-outline', color: 'negative' },
+} satisfies Record<string, { icon: IconName; color: ColorName }>;
+
+interface NoticeProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline message. An error is announced to screen readers. */
+export function Notice({
+  message,
+  tone = 'info',
+  icon = TONES[tone].icon,
+  action,
+}: NoticeProps): ReactElement {
+  const { tw } = useTheme();
+  const { color } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
+  return (
+    <View style={tw`flex-row items-center gap-2.5 rounded-control bg-${color}/10 p-3`}>
+      <Icon name={icon} color={color} size={18} />
+      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2`}>
+        <AppText
+          role={tone === 'error' ? 'alert' : undefined}
+          variant="detail"
+          color="foregroundSecondary"
+          style={tw`shrink grow basis-36`}
+        >
+          {message}
+        </AppText>
+        {action && <TextLink {...action} />}
+      </View>
+    </View>
+  );
+}

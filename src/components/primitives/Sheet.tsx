@@ -1,0 +1,83 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION_DURATION_MS, useTheme } from '../../theme/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  /** Shows a back button, which Android's back button also triggers. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+const MAX_HEIGHT_FRACTION = 0.88;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. The modal around it traps screen-reader focus. */
+export function Sheet({ title, onDismiss, onBack, children }: SheetProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onBack ?? (() => sheetRef.current?.close())}
+    >
+      <GestureHandlerRootView style={tw`flex-1`}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={animationConfigs}
+          maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          style={tw`overflow-hidden rounded-t-sheet bg-controlBackground`}
+          onClose={onDismiss}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={[tw`gap-2 px-5 pt-2.5`, { paddingBottom: insets.bottom + 20 }]}
+          >
+            <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />
+            <View style={tw`flex-row items-center gap-3`}>
+              {onBack && (
+                <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+              )}
+              <AppText role="heading" variant="title" style={tw`flex-1`}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

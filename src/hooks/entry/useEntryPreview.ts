@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { previewEntry, type EntryPreview } from '../../modules/actions/entries';
+import { parseAmount } from '../../modules/money/parseAmount';
+import { useLedger } from '../account/useAccount';
+import { useTaxContext } from '../account/usePlan';
+import { useToday } from '../app/useToday';
+import type { EntryForm } from './useEntryForm';
+
+/** What saving the form would give; null until it holds an amount. */
+export function useEntryPreview(id: string, { control }: EntryForm): EntryPreview | null {
+  const ledger = useLedger();
+  const taxContext = useTaxContext();
+  const today = useToday();
+  const [type, amount, date, streamId, isTaxExempt] = useWatch({
+    control,
+    name: ['type', 'amount', 'date', 'streamId', 'isTaxExempt'],
+  });
+
+  return useMemo(() => {
+    const parsed = parseAmount(amount, ledger.settings.currency);
+    if (!parsed.ok || parsed.amountMinor === 0) return null;
+    const input = {
+      id,
+      type,
+      amountMinor: parsed.amountMinor,
+      date,
+      streamId,
+      isTaxExempt,
+      note: '',
+      categoryId: null,
+      hoursHundredths: null,
+    };
+    return previewEntry(ledger, input, taxContext, today);
+  }, [ledger, taxContext, today, id, type, amount, date, streamId, isTaxExempt]);
+}

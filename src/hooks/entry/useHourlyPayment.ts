@@ -1,0 +1,82 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { hoursTextSchema } from '../../modules/forms/fieldSchemas';
+import { findStream } from '../../modules/ledger/lookups';
+import { calculateHourlyAmount } from '../../modules/money/rounding';
+import type { EntryType } from '../../modules/records/types';
+import { useAccount } from '../account/useAccount';
+import { useNumberFormatter } from '../app/useNumberFormatter';
+import type { EntryForm } from './useEntryForm';
+
+interface HourlyPayment {
+  hasHoursField: boolean;
+  /** "3.5 h × $40.00 = $140.00", while the amount is that product. */
+  caption: string | undefined;
+  changeHours(text: string): void;
+  changeStream(streamId: string | null): void;
+  changeType(type: EntryType): void;
+}
+
+/** Keeps the amount in step with the hours and the stream's rate. A typed amount overrides it. */
+export function useHourlyPayment({
+  control,
+  getValues,
+  setValue,
+  formState,
+}: EntryForm): HourlyPayment {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const { currency, formatMoney, formatAmountInput, formatHundredths } = useNumberFormatter();
+  const [type, amount, hours, streamId] = useWatch({
+    control,
+    name: ['type', 'amount', 'hours', 'streamId'],
+  });
+  const setOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  function getHourlyRate(id: string | null): number | null {
+    return findStream(store.getLedger(), id)?.hourlyRateMinor ?? null;
+  }
+
+  function calculateProduct(
+    hoursText: string,
+    id: string | null,
+  ): { amountText: string; caption: string } | null {
+    const hoursHundredths = hoursTextSchema.safeParse(hoursText).data;
+    const rateMinor = getHourlyRate(id);
+    if (hoursHundredths === undefined || rateMinor === null) return null;
+    const amountMinor = calculateHourlyAmount(hoursHundredths, rateMinor, currency);
+    return {
+      amountText: formatAmountInput(amountMinor),
+      caption: t('entry.hourlyAmount', {
+        hours: formatHundredths(hoursHundredths),
+        rate: formatMoney(rateMinor),
+        amount: formatMoney(amountMinor),
+      }),
+    };
+  }
+
+  const product = calculateProduct(hours, streamId);
+  const isAmountCalculated = product?.amountText === amount;
+
+  return {
+    hasHoursField: type === 'payment' && (hours !== '' || getHourlyRate(streamId) !== null),
+    caption: isAmountCalculated ? product.caption : undefined,
+    changeHours(text) {
+      setValue('hours', text, setOptions);
+      const nextProduct = calculateProduct(text, streamId);
+      // Typing "30" passes through "3", whose amount must not stay behind.
+      if (nextProduct || isAmountCalculated)
+        setValue('amount', nextProduct?.amountText ?? '', setOptions);
+    },
+    changeStream(id) {
+      setValue('streamId', id, setOptions);
+      const nextProduct = calculateProduct(getValues('hours'), id);
+      if (nextProduct && isAmountCalculated) setValue('amount', nextProduct.amountText, setOptions);
+      if (getHourlyRate(id) === null) setValue('hours', '', setOptions);
+    },
+    changeType(nextType) {
+      setValue('type', nextType, setOptions);
+      if (nextType === 'expense') setValue('hours', '', setOptions);
+    },
+  };
+}

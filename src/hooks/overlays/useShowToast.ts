@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+import { useRequiredContext } from '../app/useRequiredContext';
+
+type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** A toast confirms a change that is not visible on the current screen. */
+export function useShowToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}

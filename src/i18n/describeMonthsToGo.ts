@@ -1,0 +1,12 @@
+import type { TFunction } from 'i18next';
+import type { EmergencyFundFigures } from '../modules/figures/emergencyFund';
+
+export function describeMonthsToGo(
+  { isFunded, monthsToGo }: EmergencyFundFigures,
+  t: TFunction,
+): string {
+  if (isFunded) return t('home.emergency.funded');
+  return monthsToGo.result === null
+    ? t('home.emergency.monthsUnknown')
+    : t('home.emergency.monthsToGo', { count: monthsToGo.result });
+}

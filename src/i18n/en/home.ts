@@ -1,0 +1,33 @@
+export const home = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  settings: 'Settings',
+  safeToSpend: 'Safe to Spend',
+  overBy: 'Over by {{amount}} after bills, tax and savings',
+  openingBalance: 'Your opening balance',
+  ofBalance: 'of {{balance}}',
+  lasts: 'lasts about',
+  billsDue: 'Bills due',
+  taxHeld: 'Tax held',
+  emergencyHeld: 'Emergency',
+  emergency: {
+    title: 'Emergency fund',
+    progress: '{{held}} of {{goal}}',
+    monthsToGo_one: 'About {{count, number}} month to go',
+    monthsToGo_other: 'About {{count, number}} months to go',
+    monthsUnknown: 'Months to go: —',
+    funded: 'Funded',
+    noGoal: 'Hold back a little of each payment for a lean month.',
+    setGoal: 'Set a goal',
+  },
+  latest: 'Latest',
+  seeAll: 'See all',
+  empty: {
+    title: 'Log your first payment',
+    message: 'Tax and savings come off the top, and the rest is yours.',
+    action: 'Log payment',
+  },
+  quiet: {
+    title: 'Nothing in the last 90 days',
+    message: 'Your older entries still count in every figure. Log what came in since then.',
+  },
+};

@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { IsoDate, IsoMonth } from '../modules/dates/types';
+import type { PaywallReason } from '../modules/entitlements/paywallReason';
+import type { EntryType, ReserveKind } from '../modules/records/types';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: { date: IsoDate } | undefined;
+  Runway: undefined;
+  Activity: { segment: 'entries' | 'streams' | 'bills' } | undefined;
+};
+
+export interface EntryFormParams {
+  /** Edits this entry. The other parameters preset a new one. */
+  entryId?: string;
+  type?: EntryType;
+  date?: IsoDate;
+  streamId?: string;
+  expectedPaymentId?: string;
+}
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  EntryForm: EntryFormParams;
+
+  StreamDetail: { streamId: string };
+  StreamForm: { streamId?: string };
+  ExpectedPaymentForm: { expectedPaymentId?: string; streamId?: string; date?: IsoDate };
+  BillForm: { billId?: string };
+  BillPayment: { billId: string; month: IsoMonth };
+
+  Reserve: { kind: ReserveKind };
+  ReleaseForm: { kind: ReserveKind; releaseId?: string };
+  BalanceCheck: undefined;
+
+  Categories: undefined;
+  CategoryForm: { categoryId?: string };
+  TaxSummary: undefined;
+
+  Settings: undefined;
+  TaxSettings: undefined;
+  EmergencySettings: undefined;
+  SyncDetails: undefined;
+
+  Paywall: { reason: PaywallReason };
+  Legal: { document: 'terms' | 'privacy' };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;

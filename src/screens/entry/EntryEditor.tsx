@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountField } from '../../components/forms/AmountField';
+import { CategoryField } from '../../components/forms/CategoryField';
+import { DateField } from '../../components/forms/DateField';
+import { NoteField } from '../../components/forms/NoteField';
+import { StreamField } from '../../components/forms/StreamField';
+import { TextField } from '../../components/forms/TextField';
+import { ToggleField } from '../../components/forms/ToggleField';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Button } from '../../components/primitives/Button';
+import { IconButton } from '../../components/primitives/IconButton';
+import { SegmentedControl } from '../../components/primitives/SegmentedControl';
+import { useToday } from '../../hooks/app/useToday';
+import { useEntryForm } from '../../hooks/entry/useEntryForm';
+import { useHourlyPayment } from '../../hooks/entry/useHourlyPayment';
+import { useTextField } from '../../hooks/forms/useTextField';
+import type { EntryFormParams } from '../../navigation/routes';
+import { useTheme } from '../../theme/theme';
+import { EntryNotices } from './EntryNotices';
+import { EntryPreviewCard } from './EntryPreviewCard';
+
+const ENTRY_TYPES = ['expense', 'payment'] as const;
+
+interface EntryEditorProps {
+  params: EntryFormParams;
+  onAddAnother: (presets: EntryFormParams) => void;
+}
+
+export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const today = useToday();
+  const { id, stored, form, saveAndClose, saveAndAddAnother, deleteAndClose } = useEntryForm(
+    params,
+    onAddAnother,
+  );
+  const { control } = form;
+  const hourly = useHourlyPayment(form);
+  const [type, streamId] = useWatch({ control, name: ['type', 'streamId'] });
+  const amount = useTextField(control, 'amount');
+  const hours = useTextField(control, 'hours');
+  const note = useTextField(control, 'note');
+  const { field: date } = useController({ control, name: 'date' });
+  const { field: categoryId } = useController({ control, name: 'categoryId' });
+  const { field: isTaxExempt } = useController({ control, name: 'isTaxExempt' });
+  const isPayment = type === 'payment';
+
+  const header = (
+    <StackHeader
+      exit="close"
+      title={
+        <SegmentedControl
+          label={t('entry.type')}
+          segments={ENTRY_TYPES.map(value => ({ value, label: t(`entry.types.${value}`) }))}
+          value={type}
+          onChange={hourly.changeType}
+        />
+      }
+      trailing={
+        stored && (
+          <IconButton
+            icon="trash-outline"
+            color="negative"
+            label={t('common.delete')}
+            onPress={deleteAndClose}
+          />
+        )
+      }
+    />
+  );
+  const footer = (
+    <>
+      <Button label={t(`entry.save.${type}`)} onPress={saveAndClose} />
+      {!stored && !params.expectedPaymentId && (
+        <Button variant="text" label={t('entry.saveAndAdd')} onPress={saveAndAddAnother} />
+      )}
+    </>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <AmountField
+        label={t('common.amount')}
+        isLabelHidden
+        autoFocus={!stored}
+        color={isPayment ? 'positive' : 'brandText'}
+        caption={hourly.caption}
+        {...amount}
+      />
+      {isPayment ? (
+        <StreamField value={streamId} onChange={hourly.changeStream} />
+      ) : (
+        <CategoryField value={categoryId.value} onChange={categoryId.onChange} />
+      )}
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        {hourly.hasHoursField && (
+          <View style={tw`grow basis-32`}>
+            <TextField
+              label={t('entry.hours')}
+              icon="time-outline"
+              inputMode="decimal"
+              {...hours}
+              onChangeText={hourly.changeHours}
+            />
+          </View>
+        )}
+        <View style={tw`grow basis-32`}>
+          <DateField
+            label={t('common.date')}
+            maximumDate={today}
+            value={date.value}
+            onChange={date.onChange}
+          />
+        </View>
+      </View>
+      <NoteField {...note} />
+      <EntryNotices date={date.value} stored={stored} />
+      <EntryPreviewCard id={id} form={form} isNew={!stored} />
+      {isPayment && (
+        <ToggleField
+          label={t('entry.noTax')}
+          hint={t('entry.noTaxHint')}
+          isOn={isTaxExempt.value}
+          onChange={isTaxExempt.onChange}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

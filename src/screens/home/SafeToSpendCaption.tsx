@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/primitives/AppText';
+import { Touchable } from '../../components/primitives/Touchable';
+import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
+import type { HomeFigures } from '../../hooks/home/useHomeFigures';
+import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
+import { useTheme } from '../../theme/theme';
+
+/** The sentence under Safe to Spend. The balance and the runway in it each open their breakdown. */
+export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { formatMoney } = useNumberFormatter();
+  const showBreakdown = useShowBreakdown();
+  const { safeToSpend, balance, runway } = figures;
+
+  if (safeToSpend.result < 0) {
+    return (
+      <AppText variant="link" color="negative">
+        {t('home.overBy', { amount: formatMoney(-safeToSpend.result) })}
+      </AppText>
+    );
+  }
+
+  const isOpeningBalance = balance.terms.length === 1 && safeToSpend.result === balance.result;
+  return (
+    <View style={tw`flex-row flex-wrap gap-x-1`}>
+      <Touchable onPress={() => showBreakdown(balance)} style={tw`-my-3 justify-center`}>
+        <AppText variant="detail" color="foregroundMuted">
+          {isOpeningBalance
+            ? t('home.openingBalance')
+            : t('home.ofBalance', { balance: formatMoney(balance.result) })}
+          {runway.result !== null && ' ·'}
+        </AppText>
+      </Touchable>
+      {runway.result !== null && (
+        <Touchable onPress={() => showBreakdown(runway)} style={tw`-my-3 justify-center`}>
+          <AppText variant="detail" color="foregroundMuted">
+            {t('home.lasts')}{' '}
+            <AppText variant="link" color="positive">
+              {t('common.days', { count: runway.result })}
+            </AppText>
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../components/forms/Field';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { AppText } from '../../components/primitives/AppText';
+import { Button } from '../../components/primitives/Button';
+import { IconButton } from '../../components/primitives/IconButton';
+import { useBackButton } from '../../hooks/app/useBackButton';
+import { useCountdown } from '../../hooks/signIn/useCountdown';
+import type { SentCode, SignIn } from '../../hooks/signIn/useSignIn';
+import { extractCodeDigits } from '../../modules/auth/extractCodeDigits';
+import { CODE_LENGTH } from '../../modules/auth/signInCode';
+import { useTheme } from '../../theme/theme';
+import { CodeInput } from './CodeInput';
+
+export function CodeStep({
+  signIn,
+  sentCode,
+}: {
+  signIn: SignIn;
+  sentCode: SentCode;
+}): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const { email, resendAt } = sentCode;
+  const { errorReason, pendingRequest } = signIn;
+  const remainingSeconds = useCountdown(resendAt);
+  const isCodeUnusable = errorReason === 'expiredCode' || errorReason === 'tooManyAttempts';
+  const canResend = remainingSeconds === 0 || isCodeUnusable;
+  useBackButton(signIn.returnToEmail);
+
+  function changeCode(text: string): void {
+    const digits = extractCodeDigits(text);
+    if (digits === code) return;
+    setCode(digits);
+    signIn.clearError();
+    if (digits.length === CODE_LENGTH) void signIn.verifyCode(email, digits);
+  }
+
+  const backButton = (
+    <IconButton icon="chevron-back" label={t('common.back')} onPress={signIn.returnToEmail} />
+  );
+  const footer = (
+    <>
+      <Button
+        label={errorReason === 'timeout' ? t('common.tryAgain') : t('signIn.submit')}
+        isLoading={pendingRequest === 'verifyCode'}
+        onPress={() => signIn.verifyCode(email, code)}
+      />
+      <Button
+        variant="text"
+        label={canResend ? t('signIn.resend') : t('signIn.resendIn', { seconds: remainingSeconds })}
+        isDisabled={!canResend}
+        isLoading={pendingRequest === 'requestCode'}
+        onPress={() => signIn.requestCode(email)}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('signIn.codeTitle')} leading={backButton} />}
+      footer={footer}
+    >
+      <AppText color="foregroundSecondary" style={tw`mb-2`}>
+        {t('signIn.codeSent', { email })}
+      </AppText>
+      <Field
+        label={t('signIn.code')}
+        hint={t('signIn.spamHint')}
+        error={errorReason ? t(`signIn.errors.${errorReason}`) : undefined}
+      >
+        <CodeInput
+          label={t('signIn.code')}
+          code={code}
+          hasError={errorReason !== null}
+          onChangeText={changeCode}
+        />
+      </Field>
+    </ScrollScreen>
+  );
+}

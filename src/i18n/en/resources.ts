@@ -1,23 +1,33 @@
 import { app } from './app';
 import { breakdown } from './breakdown';
+import { categories } from './categories';
 import { common } from './common';
 import { entry } from './entry';
 import { home } from './home';
+import { icons } from './icons';
 import { moneyFields } from './moneyFields';
 import { onboarding } from './onboarding';
 import { platform } from './platform';
+import { quickActions } from './quickActions';
+import { reminders } from './reminders';
+import { reserves } from './reserves';
 import { signIn } from './signIn';
 import { validation } from './validation';
 
 export const en = {
   app,
   breakdown,
+  categories,
   common,
   entry,
   home,
+  icons,
   moneyFields,
   onboarding,
   platform,
+  quickActions,
+  reminders,
+  reserves,
   signIn,
   validation,
 };

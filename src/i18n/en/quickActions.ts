@@ -1,0 +1,4 @@
+export const quickActions = {
+  expense: 'Add expense',
+  payment: 'Log payment',
+};

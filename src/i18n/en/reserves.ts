@@ -1,0 +1,97 @@
+export const reserves = {
+  tax: {
+    title: 'Tax reserve',
+    held: 'Tax held',
+    caption: 'Still in your balance, but kept out of Safe to Spend.',
+    release: 'I paid tax',
+    rate: 'Tax rate',
+    rateSources: {
+      manual: '{{rate}} of each payment',
+      smart: '{{rate}} of each payment, from Smart Tax',
+      smartFallback: '{{rate}} of each payment. Smart Tax has no rate for this currency and date.',
+    },
+    streamRates_one: '{{count, number}} stream has its own rate.',
+    streamRates_other: '{{count, number}} streams have their own rates.',
+    summary: 'Tax-year summary',
+    summaryHint: 'Earned, put aside and paid',
+  },
+  emergency: {
+    title: 'Emergency fund',
+    held: 'Emergency held',
+    release: 'Use emergency fund',
+    ofGoal: 'of your {{goal}} goal',
+    remaining: '{{amount}} still to save',
+    refills: 'It refills from your payments after you use it.',
+    noIncome: 'Log a payment to see how long it will take.',
+    settings: 'Goal and share',
+    settingsHint: '{{goal}} goal · {{share}} of each payment',
+    noGoalTitle: 'No goal yet',
+  },
+  history: {
+    title: 'History',
+    payments: 'Put aside in {{month}}',
+    paymentCount_one: 'From {{count, number}} payment',
+    paymentCount_other: 'From {{count, number}} payments',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage: 'What your payments put aside, and what you take out, appears here.',
+    locked: 'The free plan lists the last 90 days. Anything older still counts.',
+  },
+  release: {
+    titles: { tax: 'Tax paid', emergency: 'Emergency fund used' },
+    notAnExpense: 'This comes out of your balance, so do not log the same money as an expense too.',
+    useAll: 'All of it: {{amount}}',
+    covered: 'The reserve covers this, so Safe to Spend stays the same.',
+    uncovered: '{{amount}} of this is more than was held, so it comes out of Safe to Spend.',
+    saved: { tax: 'Tax payment of {{amount}} saved', emergency: '{{amount}} used from your fund' },
+    deleteMessage:
+      'This record from {{date}} will be removed, and your figures will be as if the money had never left.',
+  },
+  transfer: {
+    title: 'Move money',
+    direction: 'Direction',
+    directions: { in: 'Move in', out: 'Move out' },
+    intro: {
+      tax: {
+        in: 'From Safe to Spend into your tax reserve. Nothing is spent.',
+        out: 'From your tax reserve back to Safe to Spend. Nothing is spent.',
+      },
+      emergency: {
+        in: 'From Safe to Spend into your emergency fund. Nothing is spent.',
+        out: 'From your emergency fund back to Safe to Spend. Nothing is spent.',
+      },
+    },
+    limit: { in: 'Up to your goal: {{amount}}', out: 'All of it: {{amount}}' },
+    save: { in: 'Move money in', out: 'Move money out' },
+    saved: { in: '{{amount}} moved in', out: '{{amount}} moved back to Safe to Spend' },
+  },
+  preview: {
+    tax: 'Tax held after this',
+    emergency: 'Emergency fund after this',
+  },
+  adjustment: {
+    titles: {
+      balance: 'Balance check',
+      tax: { in: 'Moved into tax reserve', out: 'Moved out of tax reserve' },
+      emergency: { in: 'Moved into emergency fund', out: 'Moved out of emergency fund' },
+    },
+    noDifference: 'No difference',
+    deleteMessage: {
+      balance: 'This check from {{date}} will be removed, along with the correction it made.',
+      reserve: 'This move from {{date}} will be undone. Your balance stays the same.',
+    },
+  },
+  balanceCheck: {
+    title: 'Check my balance',
+    actual: 'What I really have',
+    intro:
+      'Add up your accounts and cash, including what is held for tax and emergencies. The difference is recorded, but not as income or spending.',
+    calculated: 'Balance in Tideover',
+    difference: 'Difference',
+    higher: 'You have more than Tideover counted.',
+    lower: 'You have less than Tideover counted.',
+    equal: 'Everything adds up.',
+    save: 'Update my balance',
+    saved: 'Your balance is now {{amount}}',
+    past: 'Past checks',
+  },
+};

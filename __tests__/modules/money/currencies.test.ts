@@ -1,12 +1,13 @@
-import { findCurrency, searchCurrencies } from '../../../src/modules/money/currencies';
+import { getCurrencyName } from '../../../src/i18n/currencyNames';
+import { isSpendableCurrency, searchCurrencies } from '../../../src/modules/money/currencies';
 
 function searchCodes(query: string, preferredCodes?: string[]) {
-  return searchCurrencies(query, preferredCodes).map(({ code }) => code);
+  return searchCurrencies(query, { preferredCodes });
 }
 
 describe('currencies', () => {
   it.each(['XAU', 'XXX', 'XTS', 'XDR', 'USN', 'CLF'])('omits the non-spendable code %s', code => {
-    expect(findCurrency(code)).toBeUndefined();
+    expect(isSpendableCurrency(code)).toBe(false);
   });
 
   it.each([
@@ -18,6 +19,11 @@ describe('currencies', () => {
     ['senegal', 'XOF'],
   ])('finds %j', (query, code) => {
     expect(searchCodes(query)).toContain(code);
+  });
+
+  it('finds a currency by its name in the app language', () => {
+    const getDisplayName = code => getCurrencyName(code, 'pt-BR');
+    expect(searchCurrencies('dolar americano', { getDisplayName })).toEqual(['USD']);
   });
 
   it('ranks a code above a name', () => {

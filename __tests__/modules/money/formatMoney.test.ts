@@ -65,7 +65,7 @@ describe('formatMoney', () => {
 
 describe('round trips', () => {
   const localeTags = fc.constantFrom('en-US', 'pt-BR', 'hi-IN', 'de-CH', 'fr-FR', 'ar-EG');
-  const currencies = fc.constantFrom(...searchCurrencies('').map(({ code }) => code));
+  const currencies = fc.constantFrom(...searchCurrencies(''));
   const amounts = fc.integer({ min: 0, max: MAX_AMOUNT_MINOR });
   const parameters = { seed: 1, numRuns: 1_000 };
 

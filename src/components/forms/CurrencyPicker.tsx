@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useServices } from '../../hooks/app/useServices';
-import { searchCurrencies, type Currency } from '../../modules/money/currencies';
+import { getCurrencyName } from '../../i18n/currencyNames';
+import { searchCurrencies } from '../../modules/money/currencies';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { EmptyState } from '../primitives/EmptyState';
@@ -20,12 +21,15 @@ interface CurrencyPickerProps {
 /** A searchable list that starts with the current currency and the device's own. It fills its screen. */
 export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { locale } = useServices();
   const [query, setQuery] = useState('');
   const [preferredCodes] = useState(() => [...new Set([value, ...locale.currencies])]);
 
-  function renderCurrency({ code, name }: Currency): ReactElement {
+  const getDisplayName = (code: string): string => getCurrencyName(code, i18n.language);
+
+  function renderCurrency(code: string): ReactElement {
+    const name = getDisplayName(code);
     const isSelected = code === value;
     return (
       <Touchable
@@ -49,8 +53,8 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
 
   return (
     <FlatList
-      data={searchCurrencies(query, preferredCodes)}
-      keyExtractor={({ code }) => code}
+      data={searchCurrencies(query, { preferredCodes, getDisplayName })}
+      keyExtractor={code => code}
       renderItem={({ item }) => renderCurrency(item)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw`gap-2 px-5 pb-3`}

@@ -1,7 +1,7 @@
 export const moneyFields = {
   searchCurrencies: 'Search currencies',
   noCurrencyTitle: 'No currency found',
-  noCurrencyMessage: 'Try its English name or its three-letter code, such as EUR.',
+  noCurrencyMessage: 'Try its name or its three-letter code, such as EUR.',
   openingBalance: 'Opening balance',
   overdrawn: 'I am overdrawn',
   overdrawnHint: 'The amount is what I owe.',

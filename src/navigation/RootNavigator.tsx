@@ -4,6 +4,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BreakdownProvider } from '../screens/breakdown/BreakdownProvider';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { MOTION_DURATION_MS, useTheme } from '../theme/theme';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +31,7 @@ export function RootNavigator(): ReactElement {
           }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
           {/* Forms slide up but are not native modals, which on iOS would cover the app's dialogs. */}
           <Stack.Group
             screenOptions={{
@@ -37,6 +40,7 @@ export function RootNavigator(): ReactElement {
             }}
           >
             <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </BreakdownProvider>

@@ -22,6 +22,8 @@ const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 interface SyncState {
   syncStatus: SyncStatus;
+  /** Whether the device has a connection. The server can be unreachable all the same. */
+  isOnline: boolean;
   /** The result of the latest run that finished. */
   outcome: SyncOutcome | undefined;
   /** The error of the latest attempt, while a retry is pending. */
@@ -78,8 +80,8 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
 
   const syncStatus = deriveSyncStatus({ isOnline, hasRestored, pendingCount, outcome, error });
   const state = useMemo(
-    () => ({ syncStatus, outcome, error, restoreProgress }),
-    [syncStatus, outcome, error, restoreProgress],
+    () => ({ syncStatus, isOnline, outcome, error, restoreProgress }),
+    [syncStatus, isOnline, outcome, error, restoreProgress],
   );
   return <SyncContext value={state}>{children}</SyncContext>;
 }

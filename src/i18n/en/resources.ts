@@ -5,8 +5,10 @@ import { common } from './common';
 import { entry } from './entry';
 import { home } from './home';
 import { icons } from './icons';
+import { legal } from './legal';
 import { moneyFields } from './moneyFields';
 import { onboarding } from './onboarding';
+import { paywall } from './paywall';
 import { platform } from './platform';
 import { quickActions } from './quickActions';
 import { reminders } from './reminders';
@@ -22,8 +24,10 @@ export const en = {
   entry,
   home,
   icons,
+  legal,
   moneyFields,
   onboarding,
+  paywall,
   platform,
   quickActions,
   reminders,

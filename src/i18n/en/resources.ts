@@ -1,7 +1,10 @@
+import { activity } from './activity';
 import { app } from './app';
 import { breakdown } from './breakdown';
+import { calendar } from './calendar';
 import { categories } from './categories';
 import { common } from './common';
+import { csvExport } from './csvExport';
 import { entry } from './entry';
 import { home } from './home';
 import { icons } from './icons';
@@ -17,10 +20,13 @@ import { signIn } from './signIn';
 import { validation } from './validation';
 
 export const en = {
+  activity,
   app,
   breakdown,
+  calendar,
   categories,
   common,
+  csvExport,
   entry,
   home,
   icons,

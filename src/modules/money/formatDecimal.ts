@@ -7,9 +7,13 @@ export function formatPercent(rateBps: number, localeTag: string): string {
   return percentFormat.format(rateBps / BPS_PER_UNIT);
 }
 
+export function getDecimalMark(localeTag: string): ',' | '.' {
+  return getNumberFormat(localeTag, {}).format(0.5).includes(',') ? ',' : '.';
+}
+
 /** The magnitude of `amountMinor` as field text that `parseAmount` reads back exactly. */
 export function formatAmountInput(amountMinor: number, localeTag: string): string {
-  const decimalMark = getNumberFormat(localeTag, {}).format(0.5).includes(',') ? ',' : '.';
+  const decimalMark = getDecimalMark(localeTag);
   const digits = String(Math.abs(amountMinor)).padStart(3, '0');
   const [integerDigits, fractionDigits] = [digits.slice(0, -2), digits.slice(-2)];
   return fractionDigits === '00' ? integerDigits : integerDigits + decimalMark + fractionDigits;

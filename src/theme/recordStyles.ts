@@ -1,6 +1,6 @@
 /** Maps the icon and colour keys that records store to what is drawn. */
 import type { IconName } from '../components/primitives/Icon';
-import type { Category } from '../modules/records/types';
+import type { Category, Stream } from '../modules/records/types';
 import type { ColorName } from './palette';
 
 export const CATEGORY_ICONS = [
@@ -51,4 +51,23 @@ export function getCategoryStyle(
     icon: `${icon}-outline`,
     iconColor: colors[category?.color ?? 'slate'] ?? 'foregroundMuted',
   };
+}
+
+export const STREAM_ICONS = [
+  'briefcase',
+  'laptop',
+  'brush',
+  'camera',
+  'musical-notes',
+  'school',
+  'bicycle',
+  'car',
+  'storefront',
+  'construct',
+  'people',
+  'home',
+] as const;
+
+export function getStreamIcon({ icon }: Pick<Stream, 'icon'>): IconName {
+  return `${STREAM_ICONS.find(name => name === icon) ?? STREAM_ICONS[0]}-outline`;
 }

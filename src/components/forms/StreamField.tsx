@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountState } from '../../hooks/account/useAccount';
 import { usePlanLimits } from '../../hooks/account/usePlan';
 import { useCreatedRecord } from '../../hooks/forms/useCreatedRecord';
+import { useAddStream } from '../../hooks/streams/useAddStream';
 import { Chip } from '../primitives/Chip';
 import { ChipField } from './ChipField';
 
@@ -18,17 +19,11 @@ export function StreamField({ value, onChange }: StreamFieldProps): ReactElement
   const navigation = useNavigation();
   const limits = usePlanLimits();
   const streams = useAccountState(({ ledger }) => ledger.streams);
-  const reserveStreamId = useCreatedRecord(streams, onChange);
+  const addStream = useAddStream(useCreatedRecord(streams, onChange));
   const [initialId] = useState(value);
 
   function openPaywall(): void {
     navigation.navigate('Paywall', { reason: 'streams' });
-  }
-
-  function addStream(): void {
-    if (limits.canActivateStream(streams))
-      navigation.navigate('StreamForm', { streamId: reserveStreamId() });
-    else openPaywall();
   }
 
   return (

@@ -7,7 +7,7 @@ import { TextLink } from '../primitives/TextLink';
 interface SectionHeaderProps {
   title: string;
   variant?: 'heading' | 'overline';
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
 }
 
 export function SectionHeader({

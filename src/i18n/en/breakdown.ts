@@ -56,6 +56,10 @@ export const breakdown = {
       description: 'Your average day of the last 90, carried forward.',
     },
     leftOver: { title: 'Left over', description: 'What came in, less what went out.' },
+    streamIncome: {
+      title: 'Stream income',
+      description: 'What this stream paid you, before tax and savings.',
+    },
     takeHome: {
       title: 'Yours',
       description: 'What is left of this payment after tax and savings.',

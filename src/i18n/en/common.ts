@@ -10,6 +10,7 @@ export const common = {
   ok: 'OK',
   tryAgain: 'Try again',
   loading: 'Loading',
+  showMore: 'Show more',
   clear: 'Clear',
   today: 'Today',
   yesterday: 'Yesterday',

@@ -1,11 +1,13 @@
 import { activity } from './activity';
 import { app } from './app';
+import { bills } from './bills';
 import { breakdown } from './breakdown';
 import { calendar } from './calendar';
 import { categories } from './categories';
 import { common } from './common';
 import { csvExport } from './csvExport';
 import { entry } from './entry';
+import { expectedPayments } from './expectedPayments';
 import { home } from './home';
 import { icons } from './icons';
 import { legal } from './legal';
@@ -17,17 +19,20 @@ import { quickActions } from './quickActions';
 import { reminders } from './reminders';
 import { reserves } from './reserves';
 import { signIn } from './signIn';
+import { streams } from './streams';
 import { validation } from './validation';
 
 export const en = {
   activity,
   app,
+  bills,
   breakdown,
   calendar,
   categories,
   common,
   csvExport,
   entry,
+  expectedPayments,
   home,
   icons,
   legal,
@@ -39,5 +44,6 @@ export const en = {
   reminders,
   reserves,
   signIn,
+  streams,
   validation,
 };

@@ -27,6 +27,7 @@ export const validation = {
   name: {
     empty: 'Type a name.',
     tooLong: 'Keep the name to 40 characters.',
+    archivedDuplicate: 'An archived stream has this name. Restore it, or choose another name.',
     duplicate: 'You already have one with this name.',
   },
   note: {

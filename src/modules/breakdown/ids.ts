@@ -13,6 +13,7 @@ export type BreakdownId =
   | 'recentIncome'
   | 'projectedIncome'
   | 'leftOver'
+  | 'streamIncome'
   | 'takeHome';
 
 export type TermId =

@@ -1,0 +1,22 @@
+export const expectedPayments = {
+  heading: 'Expected payments',
+  add: 'Add',
+  addLabel: 'Add an expected payment',
+  empty: 'Sent an invoice, or waiting on a payout? Note it here and see when it is late.',
+  notCounted: 'Expected payments do not count in Safe to Spend until they arrive.',
+  untitled: 'Expected payment',
+  expectedOn: 'Expected {{date}}',
+  expectedToday: 'Expected today',
+  late_one: '{{count, number}} day late',
+  late_other: '{{count, number}} days late',
+  arrived: 'It arrived',
+  arrivedLabel: 'It arrived: {{title}}, {{amount}}',
+  form: {
+    title: 'Expected payment',
+    date: 'Expected on',
+    save: 'Save expected payment',
+    saved: 'Expected payment saved',
+  },
+  deleteName: '{{title}}, {{amount}}',
+  deleteMessage: 'You will no longer be waiting for it. Safe to Spend stays the same.',
+};

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/primitives/Notice';
+
+/** Explains why a stream is read-only. */
+export function StreamLimitNotice(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      message={t('streams.limitNotice')}
+      action={{
+        label: t('common.seePremium'),
+        onPress: () => navigation.navigate('Paywall', { reason: 'streams' }),
+      }}
+    />
+  );
+}

@@ -4,7 +4,7 @@ import hiData from 'cldr-numbers-full/main/hi/currencies.json';
 import ptData from 'cldr-numbers-full/main/pt/currencies.json';
 import { matchLanguage, type Language } from './languages';
 
-type CurrencyTable = Partial<Record<string, { displayName?: string; symbol?: string }>>;
+type CurrencyTable = Record<string, Record<string, string | undefined>>;
 
 /** Functions, so that Metro's inline requires load only the table in use. */
 const TABLE_LOADERS: Record<Language, () => CurrencyTable> = {

@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BreakdownProvider } from '../screens/breakdown/BreakdownProvider';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { MOTION_DURATION_MS, useTheme } from '../theme/theme';
+import { DeviceListeners } from './DeviceListeners';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -15,13 +16,18 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.screenBackground } };
   }, [scheme, colors]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
       <BreakdownProvider>
         <Stack.Navigator
           screenOptions={{
@@ -44,6 +50,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Group>
         </Stack.Navigator>
       </BreakdownProvider>
+      {isReady && <DeviceListeners />}
     </NavigationContainer>
   );
 }

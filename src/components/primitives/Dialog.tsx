@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useOverlayDismissal } from '../../hooks/overlays/useOverlayDismissal';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 
@@ -15,6 +16,7 @@ interface DialogProps {
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
   const { tw } = useTheme();
   const isMotionReduced = useReducedMotion();
+  useOverlayDismissal(onDismiss);
   return (
     <Modal
       transparent

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlayDismissal } from '../../hooks/overlays/useOverlayDismissal';
 import { MOTION_DURATION_MS, useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -37,6 +38,7 @@ export function Sheet({ title, onDismiss, onBack, children }: SheetProps): React
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
+  useOverlayDismissal(onDismiss);
 
   return (
     <Modal

@@ -2,10 +2,23 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { BillFormScreen } from '../screens/bills/BillFormScreen';
+import { BillPaymentScreen } from '../screens/bills/BillPaymentScreen';
 import { BreakdownProvider } from '../screens/breakdown/BreakdownProvider';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
+import { ExpectedPaymentFormScreen } from '../screens/expectedPayments/ExpectedPaymentFormScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { CurrencySettingsScreen } from '../screens/settings/CurrencySettingsScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { EmergencySettingsScreen } from '../screens/settings/EmergencySettingsScreen';
+import { OpeningBalanceScreen } from '../screens/settings/OpeningBalanceScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SmartTaxScreen } from '../screens/settings/SmartTaxScreen';
+import { TaxSettingsScreen } from '../screens/settings/TaxSettingsScreen';
+import { StreamDetailScreen } from '../screens/streams/StreamDetailScreen';
+import { StreamFormScreen } from '../screens/streams/StreamFormScreen';
+import { SyncDetailsScreen } from '../screens/sync/SyncDetailsScreen';
 import { MOTION_DURATION_MS, useTheme } from '../theme/theme';
 import { DeviceListeners } from './DeviceListeners';
 import type { StackRoutes } from './routes';
@@ -37,7 +50,12 @@ export function RootNavigator(): ReactElement {
           }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="StreamDetail" component={StreamDetailScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="SmartTax" component={SmartTaxScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="SyncDetails" component={SyncDetailsScreen} />
           {/* Forms slide up but are not native modals, which on iOS would cover the app's dialogs. */}
           <Stack.Group
             screenOptions={{
@@ -46,7 +64,15 @@ export function RootNavigator(): ReactElement {
             }}
           >
             <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+            <Stack.Screen name="StreamForm" component={StreamFormScreen} />
+            <Stack.Screen name="ExpectedPaymentForm" component={ExpectedPaymentFormScreen} />
+            <Stack.Screen name="BillForm" component={BillFormScreen} />
+            <Stack.Screen name="BillPayment" component={BillPaymentScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="CurrencySettings" component={CurrencySettingsScreen} />
+            <Stack.Screen name="OpeningBalance" component={OpeningBalanceScreen} />
+            <Stack.Screen name="TaxSettings" component={TaxSettingsScreen} />
+            <Stack.Screen name="EmergencySettings" component={EmergencySettingsScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </BreakdownProvider>

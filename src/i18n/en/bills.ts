@@ -42,7 +42,8 @@ export const bills = {
     monthly: 'It stops repeating and leaves Safe to Spend. Expenses you logged for it stay.',
   },
   payment: {
-    title: 'Mark as paid',
+    title: 'Bill payment',
+    save: 'Mark as paid',
     due: 'Due {{date}}',
     method: 'How to record it',
     methods: { log: 'Log it now', link: 'I already logged this' },

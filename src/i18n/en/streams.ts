@@ -23,7 +23,6 @@ export const streams = {
     byMonth: 'By month',
     moreMonths: 'Premium shows 12 months.',
     latest: 'Latest payments',
-    noPayments: 'Payments that you log to this stream will appear here.',
     hiddenPayments: 'Its payments are older than 90 days, so the free plan hides them.',
     archivedNotice: 'This stream is archived. Its payments still count in your figures.',
     missingTitle: 'This stream is gone',
@@ -38,8 +37,9 @@ export const streams = {
     hourlyRateHint: 'Type the hours on a payment and we work out the amount.',
     hourlyRateError: 'Check the amount. {{cause}}',
     taxRate: 'Own tax rate (optional)',
-    taxRatePlaceholder: 'Same as your other income',
+    taxRatePlaceholder: 'Your usual rate',
     taxRateHint: 'Replaces your usual rate and Smart Tax on new payments to this stream.',
+    icon: 'Icon',
     save: 'Save stream',
   },
   archive: {

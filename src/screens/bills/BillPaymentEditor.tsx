@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Button } from '../../components/primitives/Button';
+import { ListCard } from '../../components/primitives/ListCard';
+import { ListRow } from '../../components/primitives/ListRow';
+import { SegmentedControl } from '../../components/primitives/SegmentedControl';
+import { useDateFormatter } from '../../hooks/app/useDateFormatter';
+import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
+import { useBillPayment } from '../../hooks/bills/useBillPayment';
+import type { BillOccurrence } from '../../modules/bills/occurrences';
+import { BillPaymentFields } from './BillPaymentFields';
+import { ExpensePicker } from './ExpensePicker';
+
+const METHODS = ['log', 'link'] as const;
+
+export function BillPaymentEditor({ occurrence }: { occurrence: BillOccurrence }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useNumberFormatter();
+  const { formatDate } = useDateFormatter();
+  const { form, payAndClose, linkAndClose } = useBillPayment(occurrence);
+  const [method, setMethod] = useState<(typeof METHODS)[number]>('log');
+  const { isSubmitting } = form.formState;
+  const { bill, dueDate, amountMinor } = occurrence;
+
+  return (
+    <ScrollScreen
+      header={<StackHeader exit="close" title={t('bills.payment.title')} />}
+      footer={
+        method === 'log' && (
+          <Button label={t('bills.payment.save')} isDisabled={isSubmitting} onPress={payAndClose} />
+        )
+      }
+    >
+      <ListCard>
+        <ListRow
+          icon="receipt-outline"
+          iconColor="bill"
+          title={bill.name}
+          subtitle={t('bills.payment.due', { date: formatDate(dueDate) })}
+          value={formatMoney(amountMinor)}
+        />
+      </ListCard>
+      <SegmentedControl
+        label={t('bills.payment.method')}
+        segments={METHODS.map(value => ({ value, label: t(`bills.payment.methods.${value}`) }))}
+        value={method}
+        onChange={setMethod}
+      />
+      {method === 'log' ? (
+        <BillPaymentFields form={form} />
+      ) : (
+        <ExpensePicker amountMinor={amountMinor} onPick={linkAndClose} />
+      )}
+    </ScrollScreen>
+  );
+}

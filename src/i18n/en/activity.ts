@@ -6,8 +6,6 @@ export const activity = {
   searching: 'Searching',
   matchCount_one: '{{count, number}} match',
   matchCount_other: '{{count, number}} matches',
-  moneyIn: 'In',
-  moneyOut: 'Out',
   filter: {
     title: 'Filter entries',
     remove: 'Remove the filter {{name}}',

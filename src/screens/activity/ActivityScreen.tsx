@@ -1,13 +1,53 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { IconButton } from '../../components/primitives/IconButton';
+import { SegmentedControl } from '../../components/primitives/SegmentedControl';
+import { useAddStream } from '../../hooks/streams/useAddStream';
+import type { TabRoutes } from '../../navigation/routes';
+import { useTheme } from '../../theme/theme';
+import { BillsSegment } from '../bills/BillsSegment';
+import { EntriesSegment } from '../entries/EntriesSegment';
+import { StreamsSegment } from '../streams/StreamsSegment';
 
-export function ActivityScreen(): ReactElement {
+const SEGMENTS = ['entries', 'streams', 'bills'] as const;
+
+export function ActivityScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabRoutes, 'Activity'>): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const addStream = useAddStream();
+  const segment = route.params?.segment ?? 'entries';
+  const { Content, addRecord } = {
+    entries: { Content: EntriesSegment, addRecord: () => navigation.navigate('EntryForm', {}) },
+    streams: { Content: StreamsSegment, addRecord: addStream },
+    bills: { Content: BillsSegment, addRecord: () => navigation.navigate('BillForm', {}) },
+  }[segment];
+
   return (
     <Screen>
-      <ScreenHeader title={t('app.tabs.Activity')} />
+      <ScreenHeader
+        title={t('app.tabs.Activity')}
+        trailing={
+          <IconButton icon="add" label={t(`activity.add.${segment}`)} onPress={addRecord} />
+        }
+      />
+      <View style={tw`px-5 pb-3`}>
+        <SegmentedControl
+          label={t('activity.segmentsLabel')}
+          segments={SEGMENTS.map(value => ({ value, label: t(`activity.segments.${value}`) }))}
+          value={segment}
+          onChange={value => tabNavigation.setParams({ segment: value })}
+        />
+      </View>
+      <Content />
     </Screen>
   );
 }

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/primitives/Button';
+import { EmptyState } from '../../components/primitives/EmptyState';
+
+export function HistoryLock({ isSearching = false }: { isSearching?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={t('activity.locked.title')}
+      message={t(isSearching ? 'activity.locked.searchMessage' : 'activity.locked.message')}
+    >
+      <Button
+        label={t('activity.locked.action')}
+        onPress={() => navigation.navigate('Paywall', { reason: 'history' })}
+      />
+    </EmptyState>
+  );
+}

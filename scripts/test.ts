@@ -32,8 +32,10 @@ async function runSuite(
   runnerArguments: string[],
 ): Promise<{ isPassed: boolean; summary: string }> {
   const summaryLines: string[] = [];
-  const isPassed = await runCommand([...commandLine, ...runnerArguments], line => {
-    if (SUMMARY_LINE_PATTERN.test(stripVTControlCharacters(line))) summaryLines.push(line);
+  const isPassed = await runCommand([...commandLine, ...runnerArguments], {
+    onLine(line) {
+      if (SUMMARY_LINE_PATTERN.test(stripVTControlCharacters(line))) summaryLines.push(line);
+    },
   });
   return {
     isPassed,

@@ -1,12 +1,12 @@
 import { mkdir, symlink, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { context as createBuildContext } from 'esbuild';
 import deployedConfig from '../../firebase.json';
 import { DEMO_PROJECT_ID } from '../firebase/project';
 import { LOOPBACK_HOST, type Ports } from '../ports';
 import { createEmulatorEnvironment } from './emulatorEnvironment';
 import { registerCleanup } from './lifecycle';
-import { startServerProcess } from './processes';
+import { runCommand, startServerProcess } from './processes';
 import { ROOT_DIRECTORY, type Stack } from './stack';
 
 function buildEmulatorConfig(ports: Ports): object {
@@ -58,20 +58,31 @@ export async function startEmulators(stack: Stack, dataDirectory?: string): Prom
     JSON.stringify(buildEmulatorConfig(ports)),
   );
   await watchFunctions(join(workingDirectory, 'functions'));
-  if (dataDirectory) await mkdir(dirname(dataDirectory), { recursive: true });
+  if (dataDirectory) await mkdir(dataDirectory, { recursive: true });
 
+  const cliOptions = { cwd: workingDirectory, env: await createEmulatorEnvironment(ports) };
+  const projectOption = `--project=${DEMO_PROJECT_ID}`;
   await startServerProcess({
+    ...cliOptions,
     name: 'Firebase emulators',
     commandLine: [
       'firebase',
       'emulators:start',
       '--only=auth,firestore,functions',
-      `--project=${DEMO_PROJECT_ID}`,
-      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+      projectOption,
+      ...(dataDirectory ? [`--import=${dataDirectory}`] : []),
     ],
-    cwd: workingDirectory,
-    env: await createEmulatorEnvironment(ports),
     readyPattern: /All emulators ready/,
     logPath: stack.emulatorLogPath,
   });
+
+  // --export-on-exit would replace the saved data with a partial import after an early Ctrl-C.
+  if (dataDirectory) {
+    registerCleanup(() =>
+      runCommand(
+        ['firebase', 'emulators:export', dataDirectory, '--force', projectOption],
+        cliOptions,
+      ),
+    );
+  }
 }

@@ -68,11 +68,11 @@ export function startServerProcess(options: ServerOptions): Promise<void> {
 /** Prints each output line, passes it to `onLine`, and resolves to whether the command succeeded. */
 export async function runCommand(
   commandLine: CommandLine,
-  onLine: (line: string) => void,
+  { onLine, ...options }: ProcessOptions & { onLine?: (line: string) => void },
 ): Promise<boolean> {
-  const child = spawnWithCleanup(commandLine, {}, line => {
+  const child = spawnWithCleanup(commandLine, options, line => {
     console.log(line);
-    onLine(line);
+    onLine?.(line);
   });
   const [exitCode] = await once(child, 'close');
   return exitCode === 0;

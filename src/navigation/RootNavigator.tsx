@@ -2,13 +2,19 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { BalanceCheckScreen } from '../screens/balanceCheck/BalanceCheckScreen';
 import { BillFormScreen } from '../screens/bills/BillFormScreen';
 import { BillPaymentScreen } from '../screens/bills/BillPaymentScreen';
 import { BreakdownProvider } from '../screens/breakdown/BreakdownProvider';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CategoryFormScreen } from '../screens/categories/CategoryFormScreen';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { ExpectedPaymentFormScreen } from '../screens/expectedPayments/ExpectedPaymentFormScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { ReleaseFormScreen } from '../screens/reserves/ReleaseFormScreen';
+import { ReserveScreen } from '../screens/reserves/ReserveScreen';
+import { TransferFormScreen } from '../screens/reserves/TransferFormScreen';
 import { CurrencySettingsScreen } from '../screens/settings/CurrencySettingsScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { EmergencySettingsScreen } from '../screens/settings/EmergencySettingsScreen';
@@ -56,6 +62,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="SmartTax" component={SmartTaxScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="SyncDetails" component={SyncDetailsScreen} />
+          <Stack.Screen name="Reserve" component={ReserveScreen} />
+          <Stack.Screen name="Categories" component={CategoriesScreen} />
           {/* Forms slide up but are not native modals, which on iOS would cover the app's dialogs. */}
           <Stack.Group
             screenOptions={{
@@ -73,6 +81,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="OpeningBalance" component={OpeningBalanceScreen} />
             <Stack.Screen name="TaxSettings" component={TaxSettingsScreen} />
             <Stack.Screen name="EmergencySettings" component={EmergencySettingsScreen} />
+            <Stack.Screen name="ReleaseForm" component={ReleaseFormScreen} />
+            <Stack.Screen name="TransferForm" component={TransferFormScreen} />
+            <Stack.Screen name="BalanceCheck" component={BalanceCheckScreen} />
+            <Stack.Screen name="CategoryForm" component={CategoryFormScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </BreakdownProvider>

@@ -32,6 +32,7 @@ export type StackRoutes = {
 
   Reserve: { kind: ReserveKind };
   ReleaseForm: { kind: ReserveKind; releaseId?: string };
+  TransferForm: { kind: ReserveKind };
   BalanceCheck: undefined;
 
   Categories: undefined;
@@ -39,9 +40,13 @@ export type StackRoutes = {
   TaxSummary: undefined;
 
   Settings: undefined;
+  CurrencySettings: undefined;
+  OpeningBalance: undefined;
   TaxSettings: undefined;
+  SmartTax: undefined;
   EmergencySettings: undefined;
   SyncDetails: undefined;
+  DeleteAccount: undefined;
 
   Paywall: { reason: PaywallReason };
   Legal: { document: 'terms' | 'privacy' };

@@ -6,7 +6,7 @@ import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useDeleteRelease } from '../../hooks/reserves/useDeleteRelease';
 import type { Release } from '../../modules/records/types';
 import { RESERVE_STYLES } from '../../theme/reserveStyles';
-import { SwipeableRow } from '../primitives/SwipeableRow';
+import { RecordRow } from './RecordRow';
 
 interface ReleaseRowProps {
   release: Release;
@@ -14,7 +14,6 @@ interface ReleaseRowProps {
   showDate?: boolean;
 }
 
-/** Opens the release on a tap, and offers Edit and Delete on a swipe. */
 export const ReleaseRow = memo(function ReleaseRow({
   release,
   showDate = false,
@@ -26,27 +25,15 @@ export const ReleaseRow = memo(function ReleaseRow({
   const deleteRelease = useDeleteRelease();
   const { id, kind, amountMinor, date, note } = release;
 
-  function editRelease(): void {
-    navigation.navigate('ReleaseForm', { kind, releaseId: id });
-  }
-
   return (
-    <SwipeableRow
+    <RecordRow
       {...RESERVE_STYLES[kind]}
       title={t(`reserves.release.titles.${kind}`)}
       subtitle={[showDate && formatRelativeDate(date), note].filter(Boolean).join(' · ')}
       subtitleLineCount={1}
       value={formatMoney(-amountMinor)}
-      onPress={editRelease}
-      actions={[
-        { label: t('common.edit'), icon: 'create-outline', onPress: editRelease },
-        {
-          label: t('common.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: () => deleteRelease(release),
-        },
-      ]}
+      onEdit={() => navigation.navigate('ReleaseForm', { kind, releaseId: id })}
+      onDelete={() => deleteRelease(release)}
     />
   );
 });

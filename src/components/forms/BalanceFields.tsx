@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
@@ -12,9 +12,12 @@ import { ToggleField } from './ToggleField';
 export function BalanceFields({
   label,
   form: { control },
+  children,
 }: {
   label: string;
   form: BalanceForm;
+  /** Shown between the amount and the switch. */
+  children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
   const { currency, formatMoney } = useNumberFormatter();
@@ -29,6 +32,7 @@ export function BalanceFields({
         caption={isOverdrawn.value && parsed.ok ? formatMoney(-parsed.amountMinor) : undefined}
         {...amount}
       />
+      {children}
       <ToggleField
         label={t('moneyFields.overdrawn')}
         hint={t('moneyFields.overdrawnHint')}

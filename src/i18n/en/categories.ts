@@ -2,6 +2,7 @@ export const categories = {
   title: 'Categories',
   add: 'New category',
   edit: 'Edit category',
+  unnamed: 'Your category',
   name: 'Name',
   namePlaceholder: 'Such as Pets or Software',
   icon: 'Icon',

@@ -29,9 +29,8 @@ export const reserves = {
   },
   history: {
     title: 'History',
-    payments: 'Put aside in {{month}}',
-    paymentCount_one: 'From {{count, number}} payment',
-    paymentCount_other: 'From {{count, number}} payments',
+    paymentCount_one: 'Put aside from {{count, number}} payment',
+    paymentCount_other: 'Put aside from {{count, number}} payments',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'What your payments put aside, and what you take out, appears here.',
     locked: 'The free plan lists the last 90 days. Anything older still counts.',
@@ -39,7 +38,6 @@ export const reserves = {
   release: {
     titles: { tax: 'Tax paid', emergency: 'Emergency fund used' },
     notAnExpense: 'This comes out of your balance, so do not log the same money as an expense too.',
-    useAll: 'All of it: {{amount}}',
     covered: 'The reserve covers this, so Safe to Spend stays the same.',
     uncovered: '{{amount}} of this is more than was held, so it comes out of Safe to Spend.',
     saved: { tax: 'Tax payment of {{amount}} saved', emergency: '{{amount}} used from your fund' },
@@ -48,6 +46,7 @@ export const reserves = {
   },
   transfer: {
     title: 'Move money',
+    hint: 'To or from Safe to Spend',
     direction: 'Direction',
     directions: { in: 'Move in', out: 'Move out' },
     intro: {
@@ -60,14 +59,11 @@ export const reserves = {
         out: 'From your emergency fund back to Safe to Spend. Nothing is spent.',
       },
     },
-    limit: { in: 'Up to your goal: {{amount}}', out: 'All of it: {{amount}}' },
     save: { in: 'Move money in', out: 'Move money out' },
     saved: { in: '{{amount}} moved in', out: '{{amount}} moved back to Safe to Spend' },
   },
-  preview: {
-    tax: 'Tax held after this',
-    emergency: 'Emergency fund after this',
-  },
+  shortcuts: { in: 'To the goal: {{amount}}', out: 'All of it: {{amount}}' },
+  previewTitle: 'After this',
   adjustment: {
     titles: {
       balance: 'Balance check',
@@ -83,13 +79,15 @@ export const reserves = {
   balanceCheck: {
     title: 'Check my balance',
     actual: 'What I really have',
-    intro:
-      'Add up your accounts and cash, including what is held for tax and emergencies. The difference is recorded, but not as income or spending.',
-    calculated: 'Balance in Tideover',
+    intro: 'Add up your accounts and cash, including what is held for tax and emergencies.',
+    calculated: 'In Tideover',
     difference: 'Difference',
-    higher: 'You have more than Tideover counted.',
-    lower: 'You have less than Tideover counted.',
-    equal: 'Everything adds up.',
+    outcomes: {
+      unknown: 'Type what you have to see it.',
+      higher: 'Added to your balance, not counted as income.',
+      lower: 'Taken off your balance, not counted as spending.',
+      equal: 'Everything adds up.',
+    },
     save: 'Update my balance',
     saved: 'Your balance is now {{amount}}',
     past: 'Past checks',

@@ -2,6 +2,8 @@ export const validation = {
   amount: {
     title: 'Check the amount',
     empty: 'Type an amount.',
+    aboveHeld: 'That is more than is held.',
+    aboveGoal: 'That would take the fund past your goal. Move less, or raise the goal.',
     zero: 'It must be more than zero.',
     negative: 'Leave out the minus sign.',
     tooLarge: 'It must be under one billion.',

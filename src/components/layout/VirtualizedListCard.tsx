@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { useTheme } from '../../theme/theme';
+import { Divider } from '../primitives/Divider';
+import { useBottomPadding } from './useBottomPadding';
+
+interface VirtualizedListCardProps<Item> {
+  items: readonly Item[];
+  renderRow: (item: Item) => ReactElement;
+  /** These scroll with the rows, above and below the card. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Looks like a `ListCard`, but scrolls, fills its `Screen` and mounts only the rows in view. */
+export function VirtualizedListCard<Item extends { id: string }>({
+  items,
+  renderRow,
+  header,
+  footer,
+}: VirtualizedListCardProps<Item>): ReactElement {
+  const { tw } = useTheme();
+  const paddingBottom = useBottomPadding();
+
+  function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    return (
+      <View
+        style={tw.style(
+          'overflow-hidden border-l border-r border-outline bg-cardBackground',
+          index === 0 && 'rounded-t-card border-t pt-1',
+          index === items.length - 1 && 'mb-3 rounded-b-card border-b pb-1',
+        )}
+      >
+        {index > 0 && (
+          <View style={tw`px-4`}>
+            <Divider />
+          </View>
+        )}
+        {renderRow(item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[tw`px-5`, { paddingBottom }]}
+      ListHeaderComponent={header ? <View style={tw`gap-3 pb-3`}>{header}</View> : null}
+      ListFooterComponent={<View style={tw`gap-3`}>{footer}</View>}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdjustmentRow } from '../../components/domain/AdjustmentRow';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { PagedListCard } from '../../components/primitives/PagedListCard';
+import { useVisibleHistory } from '../../hooks/reserves/useVisibleHistory';
+import type { Adjustment } from '../../modules/records/types';
+import { HistoryLockNotice } from '../reserves/HistoryLockNotice';
+
+export function PastChecks({ checks }: { checks: readonly Adjustment[] }): ReactElement {
+  const { t } = useTranslation();
+  const { visibleItems, hasHiddenItems } = useVisibleHistory(checks);
+  return (
+    <>
+      <SectionHeader title={t('reserves.balanceCheck.past')} />
+      {visibleItems.length > 0 && (
+        <PagedListCard
+          items={visibleItems}
+          renderRow={check => <AdjustmentRow key={check.id} adjustment={check} showDate />}
+        />
+      )}
+      {hasHiddenItems && <HistoryLockNotice />}
+    </>
+  );
+}

@@ -18,8 +18,10 @@ import { platform } from './platform';
 import { quickActions } from './quickActions';
 import { reminders } from './reminders';
 import { reserves } from './reserves';
+import { settings } from './settings';
 import { signIn } from './signIn';
 import { streams } from './streams';
+import { sync } from './sync';
 import { validation } from './validation';
 
 export const en = {
@@ -43,7 +45,9 @@ export const en = {
   quickActions,
   reminders,
   reserves,
+  settings,
   signIn,
   streams,
+  sync,
   validation,
 };

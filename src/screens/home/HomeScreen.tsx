@@ -9,6 +9,7 @@ import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { ListCard } from '../../components/primitives/ListCard';
 import { useHomeFigures } from '../../hooks/home/useHomeFigures';
+import { SyncNotice } from '../sync/SyncNotice';
 import { EmergencyCard } from './EmergencyCard';
 import { HomeHeader } from './HomeHeader';
 import { SafeToSpendCard } from './SafeToSpendCard';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
   return (
     <ScrollScreen header={<HomeHeader />} refreshControl={<SyncRefreshControl />}>
       <SafeToSpendCard figures={figures} />
+      <SyncNotice />
       <EmergencyCard fund={figures.emergencyFund} />
       {figures.latestEntries.length > 0 ? (
         <>

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/primitives/Button';
+import { EmptyState } from '../../components/primitives/EmptyState';
+import { useManualSync } from '../../hooks/account/useManualSync';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
+import type { SyncCondition } from '../../sync/deriveSyncCondition';
+
+const CONDITION_STYLES = {
+  synced: { titleKey: 'synced', icon: 'cloud-done-outline', color: 'positive' },
+  waiting: { titleKey: 'waiting', icon: 'cloud-upload-outline', color: 'brandText' },
+  offline: { titleKey: 'offline', icon: 'cloud-offline-outline', color: 'foregroundMuted' },
+  refused: { titleKey: 'paused', icon: 'pause-outline', color: 'tax' },
+  sessionExpired: { titleKey: 'paused', icon: 'key-outline', color: 'tax' },
+  storageFull: { titleKey: 'paused', icon: 'phone-portrait-outline', color: 'tax' },
+  accountMissing: { titleKey: 'paused', icon: 'person-remove-outline', color: 'negative' },
+} as const;
+
+export function SyncStatusCard({ condition }: { condition: SyncCondition }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isSyncing, syncNow } = useManualSync();
+  const signOut = useSignOut();
+  const { titleKey, ...iconProps } = CONDITION_STYLES[condition];
+  const needsSignIn = condition === 'sessionExpired' || condition === 'accountMissing';
+  const isPaused = titleKey === 'paused';
+  const title = t(`sync.titles.${titleKey}`);
+  const retryVariant = isPaused ? 'primary' : 'secondary';
+  useAnnouncement(isSyncing ? undefined : title);
+
+  return (
+    <EmptyState {...iconProps} title={title} message={t(`sync.messages.${condition}`)}>
+      {needsSignIn && <Button label={t('sync.signInAgain')} onPress={signOut} />}
+      <Button
+        variant={needsSignIn ? 'text' : retryVariant}
+        label={t(isPaused ? 'sync.retry' : 'sync.syncNow')}
+        isLoading={isSyncing}
+        onPress={syncNow}
+      />
+      {condition === 'accountMissing' && (
+        <Button
+          variant="destructiveText"
+          label={t('sync.deleteHere')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      )}
+    </EmptyState>
+  );
+}

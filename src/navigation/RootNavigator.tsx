@@ -25,6 +25,7 @@ import { TaxSettingsScreen } from '../screens/settings/TaxSettingsScreen';
 import { StreamDetailScreen } from '../screens/streams/StreamDetailScreen';
 import { StreamFormScreen } from '../screens/streams/StreamFormScreen';
 import { SyncDetailsScreen } from '../screens/sync/SyncDetailsScreen';
+import { TaxSummaryScreen } from '../screens/taxSummary/TaxSummaryScreen';
 import { MOTION_DURATION_MS, useTheme } from '../theme/theme';
 import { DeviceListeners } from './DeviceListeners';
 import type { StackRoutes } from './routes';
@@ -56,6 +57,7 @@ export function RootNavigator(): ReactElement {
           }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="TaxSummary" component={TaxSummaryScreen} />
           <Stack.Screen name="StreamDetail" component={StreamDetailScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

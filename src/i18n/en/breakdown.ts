@@ -1,6 +1,9 @@
+import { reportFigures, reportTerms } from './reportBreakdowns';
+
 export const breakdown = {
   result: '{{figure}} equals {{value}}',
   figures: {
+    ...reportFigures,
     safeToSpend: {
       title: 'Safe to Spend',
       description: 'What is left after bills, tax and savings.',
@@ -66,6 +69,7 @@ export const breakdown = {
     },
   },
   terms: {
+    ...reportTerms,
     safeToSpend: 'Safe to Spend',
     balance: 'Balance',
     billsDue: 'Bills',

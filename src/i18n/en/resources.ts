@@ -19,9 +19,11 @@ import { quickActions } from './quickActions';
 import { reminders } from './reminders';
 import { reserves } from './reserves';
 import { settings } from './settings';
+import { runway } from './runway';
 import { signIn } from './signIn';
 import { streams } from './streams';
 import { sync } from './sync';
+import { taxSummary } from './taxSummary';
 import { validation } from './validation';
 
 export const en = {
@@ -46,8 +48,10 @@ export const en = {
   reminders,
   reserves,
   settings,
+  runway,
   signIn,
   streams,
   sync,
+  taxSummary,
   validation,
 };

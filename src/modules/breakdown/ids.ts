@@ -14,7 +14,28 @@ export type BreakdownId =
   | 'projectedIncome'
   | 'leftOver'
   | 'streamIncome'
-  | 'takeHome';
+  | 'takeHome'
+  // Forecasts and reports.
+  | 'unreservedBalance'
+  | 'forecastBalance'
+  | 'forecastWithExpected'
+  | 'forecastBills'
+  | 'forecastPayments'
+  | 'dailyVariableSpending'
+  | 'variableSpending'
+  | 'minimumIncome'
+  | 'maximumIncome'
+  | 'periodTakeHome'
+  | 'meanTakeHome'
+  | 'salaryBuffer'
+  | 'sustainableSalary'
+  | 'requiredBuffer'
+  | 'averageSpending'
+  | 'spendingVariance'
+  | 'periodIncome'
+  | 'periodSpending'
+  | 'periodTaxReserved'
+  | 'periodTaxPaid';
 
 export type TermId =
   // Results of other breakdowns.
@@ -52,6 +73,17 @@ export type TermId =
   | 'windowMonths'
   | 'spendingDays'
   | 'projectionDays'
+  // Forecasts and reports.
+  | 'unreservedBalance'
+  | 'variableSpending'
+  | 'billExpenses'
+  | 'forecastPayments'
+  | 'periodTakeHome'
+  | 'meanTakeHome'
+  | 'salaryBuffer'
+  | 'bufferFloor'
+  | 'deficitMonths'
+  | 'averageSpending'
   // One payment, and its tax by the source of the rate.
   | 'payment'
   | 'manualTax'

@@ -29,7 +29,11 @@ function splitByMonth({ startDate, endDate }: DateRange): DateRange[] {
 }
 
 /** One term for each calendar month of `range` that has entries, or a single zero term. */
-function listMonthTerms(ledger: Ledger, kind: keyof typeof TOTAL_KEYS, range: DateRange): Term[] {
+export function listMonthTerms(
+  ledger: Ledger,
+  kind: keyof typeof TOTAL_KEYS,
+  range: DateRange,
+): Term[] {
   const { amountKey, countKey } = TOTAL_KEYS[kind];
   const createTerm = ({ startDate, endDate }: DateRange): Term => {
     const totals = sumEntryTotals(ledger, startDate, endDate);

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import type { RecordStyle } from '../../theme/recordStyles';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../primitives/AppText';
+import { IconBadge } from '../primitives/IconBadge';
+import { Touchable } from '../primitives/Touchable';
+
+interface ProportionRowProps extends RecordStyle {
+  title: string;
+  value: string;
+  caption?: string;
+  /** The bar's length, from 0 to 1. */
+  fraction: number;
+  /** The position of a mark on the bar, from 0 to 1. */
+  referenceFraction?: number;
+  onPress: () => void;
+}
+
+function toPercentage(fraction: number): DimensionValue {
+  return `${fraction * 100}%`;
+}
+
+/** A named amount with a horizontal bar. */
+export function ProportionRow({
+  icon,
+  iconColor,
+  title,
+  value,
+  caption,
+  fraction,
+  referenceFraction,
+  onPress,
+}: ProportionRowProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <Touchable onPress={() => onPress()} style={tw`flex-row items-center gap-3 py-1`}>
+      <IconBadge name={icon} color={iconColor} />
+      <View style={tw`flex-1 gap-1.5`}>
+        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+          <AppText variant="row" numberOfLines={2} style={tw`shrink`}>
+            {title}
+          </AppText>
+          <AppText variant="amount">{value}</AppText>
+        </View>
+        <View style={tw`h-1.5 justify-center rounded-full bg-outline`}>
+          <View
+            style={[tw`h-1.5 rounded-full bg-${iconColor}`, { width: toPercentage(fraction) }]}
+          />
+          {referenceFraction !== undefined && (
+            <View
+              style={[
+                tw`absolute -ml-px h-3 w-0.5 rounded-full bg-foreground`,
+                { left: toPercentage(referenceFraction) },
+              ]}
+            />
+          )}
+        </View>
+        {caption ? (
+          <AppText variant="caption" color="foregroundMuted">
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}

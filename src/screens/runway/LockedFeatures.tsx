@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Icon } from '../../components/primitives/Icon';
+import { ListCard } from '../../components/primitives/ListCard';
+import { ListRow } from '../../components/primitives/ListRow';
+import { usePlanLimits } from '../../hooks/account/usePlan';
+
+const FEATURES = [
+  { feature: 'projections', icon: 'telescope-outline' },
+  { feature: 'sustainableSalary', icon: 'water-outline' },
+  { feature: 'trends', icon: 'trending-up-outline' },
+  { feature: 'taxSummary', icon: 'document-text-outline' },
+] as const;
+
+/** One card for all the sections that the plan lacks. */
+export function LockedFeatures(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canUseFeature } = usePlanLimits();
+  const lockedFeatures = FEATURES.filter(({ feature }) => !canUseFeature(feature));
+  if (lockedFeatures.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('runway.lockedTitle')} />
+      <ListCard>
+        {lockedFeatures.map(({ feature, icon }) => (
+          <ListRow
+            key={feature}
+            icon={icon}
+            title={t(`runway.features.${feature}.title`)}
+            subtitle={t(`runway.features.${feature}.description`)}
+            accessory={<Icon name="lock-closed" color="foregroundMuted" size={14} />}
+            onPress={() => navigation.navigate('Paywall', { reason: feature })}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FigureRow } from '../../components/domain/FigureRow';
+import { HeroCard } from '../../components/domain/HeroCard';
+import { AppText } from '../../components/primitives/AppText';
+import { Divider } from '../../components/primitives/Divider';
+import { useHeroTextStyle } from '../../components/primitives/useHeroTextStyle';
+import { useDateFormatter } from '../../hooks/app/useDateFormatter';
+import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
+import { useTermFormatter } from '../../hooks/breakdown/useTermFormatter';
+import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
+import type { RunwayScreenFigures } from '../../hooks/runway/useRunwayFigures';
+import { useTheme } from '../../theme/theme';
+import { FigureSentence } from './FigureSentence';
+
+/** The screen and card paddings around the figure, in points. */
+const RESERVED_WIDTH = 82;
+
+export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { formatMoney } = useNumberFormatter();
+  const { formatRelativeDate } = useDateFormatter();
+  const { formatQuantity } = useTermFormatter();
+  const showBreakdown = useShowBreakdown();
+  const { runway, monthlyBurn, dailyBurn, note, endDate, earlyEstimate, safeToSpend } = figures;
+  const count = runway.result;
+  const isOverspent = safeToSpend.result < 0;
+  const figureText = formatQuantity(count, 'days');
+  const heroStyle = useHeroTextStyle(figureText, RESERVED_WIDTH);
+
+  const figure = (
+    <AppText
+      variant="hero"
+      color={isOverspent ? 'negative' : 'foreground'}
+      allowFontScaling={false}
+      style={heroStyle}
+    >
+      {count === null ? figureText : t('runway.dayCount', { dayCount: count })}
+      {count !== null && (
+        <AppText variant="title" color="foregroundMuted" allowFontScaling={false}>
+          {` ${t('runway.dayUnit', { count })}`}
+        </AppText>
+      )}
+    </AppText>
+  );
+
+  return (
+    <HeroCard
+      label={t('runway.heroLabel')}
+      figure={figure}
+      figureText={figureText}
+      onShowBreakdown={() => showBreakdown(runway)}
+    >
+      {note && (
+        <AppText variant="detail" color="foregroundMuted">
+          {t(`runway.notes.${note}`)}
+        </AppText>
+      )}
+      {isOverspent && (
+        <FigureSentence
+          color="negative"
+          text={t('home.overBy', { amount: formatMoney(-safeToSpend.result) })}
+          breakdown={safeToSpend}
+        />
+      )}
+      {earlyEstimate && !isOverspent && (
+        <FigureSentence
+          text={t('runway.earlyEstimate', {
+            count: earlyEstimate.spendingDayCount,
+            pace: formatQuantity(earlyEstimate.runwayAtPace.result, 'days'),
+          })}
+          breakdown={earlyEstimate.runwayAtPace}
+        />
+      )}
+      <View style={tw`-mb-1.5 mt-2 gap-2`}>
+        <Divider />
+        <FigureRow
+          figures={[
+            {
+              label: t('runway.lastsUntil'),
+              value: endDate && !isOverspent ? formatRelativeDate(endDate, 'long') : '—',
+              onPress: () => showBreakdown(runway),
+            },
+            {
+              label: t('runway.monthlyBurn'),
+              value: formatMoney(monthlyBurn.result),
+              onPress: () => showBreakdown(monthlyBurn),
+            },
+            {
+              label: t('runway.dailyBurn'),
+              value: formatMoney(dailyBurn.result),
+              onPress: () => showBreakdown(dailyBurn),
+            },
+          ]}
+        />
+      </View>
+    </HeroCard>
+  );
+}

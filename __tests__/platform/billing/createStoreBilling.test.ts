@@ -26,7 +26,7 @@ function setUpBilling({ purchases = [], status = 'completed' } = {}) {
 }
 
 function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 describe('getProduct', () => {

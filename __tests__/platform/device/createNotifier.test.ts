@@ -99,7 +99,7 @@ describe('schedule', () => {
 
 describe('onPress', () => {
   async function subscribe(notifier) {
-    await new Promise(resolve => setImmediate(resolve));
+    await jest.advanceTimersByTimeAsync(0);
     const listener = jest.fn();
     notifier.onPress(listener);
     return listener;

@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(

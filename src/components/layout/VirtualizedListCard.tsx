@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useTheme } from '../../theme/theme';
-import { Divider } from '../primitives/Divider';
+import { CardRow } from '../primitives/CardRow';
 import { useBottomPadding } from './useBottomPadding';
 
 interface VirtualizedListCardProps<Item> {
@@ -24,20 +24,9 @@ export function VirtualizedListCard<Item extends { id: string }>({
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     return (
-      <View
-        style={tw.style(
-          'overflow-hidden border-l border-r border-outline bg-cardBackground',
-          index === 0 && 'rounded-t-card border-t pt-1',
-          index === items.length - 1 && 'mb-3 rounded-b-card border-b pb-1',
-        )}
-      >
-        {index > 0 && (
-          <View style={tw`px-4`}>
-            <Divider />
-          </View>
-        )}
+      <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
         {renderRow(item)}
-      </View>
+      </CardRow>
     );
   }
 
@@ -48,7 +37,9 @@ export function VirtualizedListCard<Item extends { id: string }>({
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[tw`px-5`, { paddingBottom }]}
       ListHeaderComponent={header ? <View style={tw`gap-3 pb-3`}>{header}</View> : null}
-      ListFooterComponent={<View style={tw`gap-3`}>{footer}</View>}
+      ListFooterComponent={
+        <View style={tw.style('gap-3', items.length > 0 && 'pt-3')}>{footer}</View>
+      }
     />
   );
 }

@@ -16,7 +16,7 @@ export function Badge({ label, color = 'brandText', icon }: BadgeProps): ReactEl
   return (
     <View style={tw`flex-row items-center gap-1 rounded-full bg-${color}/10 px-2.5 py-1`}>
       {icon && <Icon name={icon} color={color} size={12} />}
-      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.4}>
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.4} style={tw`shrink`}>
         {label}
       </AppText>
     </View>

@@ -1,13 +1,71 @@
-import type { ReactElement } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/layout/Screen';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { HistoryLock } from '../../components/domain/HistoryLock';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
+import { Card } from '../../components/primitives/Card';
+import { Notice } from '../../components/primitives/Notice';
+import { SwipeablePage } from '../../components/primitives/SwipeablePage';
+import { usePlanLimits } from '../../hooks/account/usePlan';
+import { useDateFormatter } from '../../hooks/app/useDateFormatter';
+import { useCalendar } from '../../hooks/calendar/useCalendar';
+import type { TabRoutes } from '../../navigation/routes';
+import { useTheme } from '../../theme/theme';
+import { CalendarHeader } from './CalendarHeader';
+import { DayDetails } from './DayDetails';
+import { Legend } from './Legend';
+import { MonthGrid } from './MonthGrid';
 
-export function CalendarScreen(): ReactElement {
+export function CalendarScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const limits = usePlanLimits();
+  const { formatDate } = useDateFormatter();
+  const { month, days, selectedDay, selectDate, moveMonth, showToday } = useCalendar();
+  const access = limits.getMonthAccess(month);
+  const visibleDay = selectedDay?.isHidden ? undefined : selectedDay;
+
+  const requestedDate = route.params?.date;
+  useEffect(() => {
+    if (!requestedDate) return;
+    selectDate(requestedDate);
+    // Clearing the parameter lets a later request for the same date take effect.
+    tabNavigation.setParams({ date: undefined });
+  }, [requestedDate, selectDate, tabNavigation]);
+
   return (
-    <Screen>
-      <ScreenHeader title={t('app.tabs.Calendar')} />
-    </Screen>
+    <ScrollScreen
+      header={<CalendarHeader month={month} onMoveMonth={moveMonth} onShowToday={showToday} />}
+      refreshControl={<SyncRefreshControl />}
+    >
+      <Card style={tw`overflow-hidden px-1.5 py-3`}>
+        <SwipeablePage onSwipe={moveMonth}>
+          <MonthGrid
+            month={month}
+            days={days}
+            selectedDate={selectedDay?.date}
+            onSelect={selectDate}
+          />
+        </SwipeablePage>
+        {access !== 'locked' && <Legend days={days} />}
+      </Card>
+      {access === 'partlyLocked' && visibleDay && (
+        <Notice
+          icon="lock-closed-outline"
+          message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
+          action={{
+            label: t('activity.locked.action'),
+            onPress: () => navigation.navigate('Paywall', { reason: 'history' }),
+          }}
+        />
+      )}
+      {visibleDay ? <DayDetails day={visibleDay} /> : <HistoryLock />}
+    </ScrollScreen>
   );
 }

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HistoryLock } from '../../components/domain/HistoryLock';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Skeleton } from '../../components/primitives/Skeleton';
 import type { HistoryList } from '../../hooks/entries/useHistoryList';
 import { useTheme } from '../../theme/theme';
-import { HistoryLock } from './HistoryLock';
 
 interface HistoryFooterProps {
   list: HistoryList;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/primitives/Button';
-import { EmptyState } from '../../components/primitives/EmptyState';
+import { Button } from '../primitives/Button';
+import { EmptyState } from '../primitives/EmptyState';
 
 export function HistoryLock({ isSearching = false }: { isSearching?: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,8 @@ import { useServices } from '../../hooks/app/useServices';
 import { getCurrencyName } from '../../i18n/currencyNames';
 import { searchCurrencies } from '../../modules/money/currencies';
 import { useTheme } from '../../theme/theme';
-import { AppText } from '../primitives/AppText';
 import { EmptyState } from '../primitives/EmptyState';
-import { Icon } from '../primitives/Icon';
-import { Touchable } from '../primitives/Touchable';
+import { OptionRow } from '../primitives/OptionRow';
 import { SearchField } from './SearchField';
 
 interface CurrencyPickerProps {
@@ -28,34 +26,18 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
 
   const getDisplayName = (code: string): string => getCurrencyName(code, i18n.language);
 
-  function renderCurrency(code: string): ReactElement {
-    const name = getDisplayName(code);
-    const isSelected = code === value;
-    return (
-      <Touchable
-        role="radio"
-        aria-label={`${name} (${code})`}
-        aria-checked={isSelected}
-        onPress={() => onChange(code)}
-        style={tw.style(
-          'min-h-13 flex-row items-center gap-3 rounded-control border px-4 py-2',
-          isSelected ? 'border-brand bg-brand/20' : 'border-outline bg-cardBackground',
-        )}
-      >
-        <AppText variant="row" color="brandText" style={tw`min-w-10`}>
-          {code}
-        </AppText>
-        <AppText style={tw`flex-1`}>{name}</AppText>
-        {isSelected && <Icon name="checkmark-circle" color="brandText" />}
-      </Touchable>
-    );
-  }
-
   return (
     <FlatList
       data={searchCurrencies(query, { preferredCodes, getDisplayName })}
       keyExtractor={code => code}
-      renderItem={({ item }) => renderCurrency(item)}
+      renderItem={({ item }) => (
+        <OptionRow
+          code={item}
+          label={getDisplayName(item)}
+          isSelected={item === value}
+          onPress={() => onChange(item)}
+        />
+      )}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw`gap-2 px-5 pb-3`}
       ListHeaderComponent={

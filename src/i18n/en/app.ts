@@ -5,6 +5,8 @@ export const app = {
   signOutDialog: {
     title: 'Sign out?',
     message: 'Your records stay in your account. Sign in with {{email}} to see them again.',
+    accountMissing:
+      'This account is no longer on the server. If it was deleted, you cannot open these records again after signing out, so export them first.',
     unsynced_one:
       '{{count, number}} change has not synced yet. It stays on this phone and syncs when you next sign in here with {{email}}.',
     unsynced_other:

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/primitives/Badge';
 import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
@@ -10,6 +11,9 @@ import { useIsPremium } from '../../hooks/account/usePlan';
 import { useSyncState } from '../../hooks/account/useSync';
 import { useLastSyncedText } from '../../hooks/settings/useLastSyncedText';
 import { useTheme } from '../../theme/theme';
+
+/** Below this window width, in points at normal text size, the Upgrade button crowds out the address. */
+const MIN_UPGRADE_WIDTH = 360;
 
 export function AccountCard(): ReactElement {
   const { tw } = useTheme();
@@ -21,6 +25,8 @@ export function AccountCard(): ReactElement {
   const count = useAccountState(state => state.pendingCount);
   const when = useLastSyncedText();
   const isPaused = syncStatus === 'rejected';
+  const { width, fontScale } = useWindowDimensions();
+  const isUpgradeShown = !isPremium && !isPaused && width / fontScale >= MIN_UPGRADE_WIDTH;
 
   function describeSync(): string {
     if (isPaused) return t('sync.summary.paused');
@@ -48,8 +54,8 @@ export function AccountCard(): ReactElement {
           plan: t(isPremium ? 'settings.plan.premium' : 'settings.plan.free'),
           syncSummary: describeSync(),
         })}
-        hasChevron={isPremium || isPaused}
-        control={isPremium || isPaused ? undefined : upgradeButton}
+        hasChevron={!isUpgradeShown}
+        control={isUpgradeShown && upgradeButton}
         onPress={() => navigation.navigate('SyncDetails')}
       />
     </ListCard>

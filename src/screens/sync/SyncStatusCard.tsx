@@ -24,7 +24,7 @@ export function SyncStatusCard({ condition }: { condition: SyncCondition }): Rea
   const { isSyncing, syncNow } = useManualSync();
   const signOut = useSignOut();
   const { titleKey, ...iconProps } = CONDITION_STYLES[condition];
-  const needsSignIn = condition === 'sessionExpired' || condition === 'accountMissing';
+  const isSessionExpired = condition === 'sessionExpired';
   const isPaused = titleKey === 'paused';
   const title = t(`sync.titles.${titleKey}`);
   const retryVariant = isPaused ? 'primary' : 'secondary';
@@ -32,19 +32,22 @@ export function SyncStatusCard({ condition }: { condition: SyncCondition }): Rea
 
   return (
     <EmptyState {...iconProps} title={title} message={t(`sync.messages.${condition}`)}>
-      {needsSignIn && <Button label={t('sync.signInAgain')} onPress={signOut} />}
+      {isSessionExpired && <Button label={t('sync.signInAgain')} onPress={signOut} />}
       <Button
-        variant={needsSignIn ? 'text' : retryVariant}
+        variant={isSessionExpired ? 'text' : retryVariant}
         label={t(isPaused ? 'sync.retry' : 'sync.syncNow')}
         isLoading={isSyncing}
         onPress={syncNow}
       />
       {condition === 'accountMissing' && (
-        <Button
-          variant="destructiveText"
-          label={t('sync.deleteHere')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <>
+          <Button variant="text" label={t('sync.signInAgain')} onPress={signOut} />
+          <Button
+            variant="destructiveText"
+            label={t('sync.deleteHere')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </>
       )}
     </EmptyState>
   );

@@ -46,7 +46,7 @@ export const ExpectedPaymentRow = memo(function ExpectedPaymentRow({
       subtitle={
         <>
           {status}
-          {note && note !== title ? ` · ${note}` : null}
+          {note && note !== title ? `\n${note}` : null}
         </>
       }
       subtitleLineCount={2}

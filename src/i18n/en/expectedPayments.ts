@@ -3,7 +3,7 @@ export const expectedPayments = {
   add: 'Add',
   addLabel: 'Add an expected payment',
   empty: 'Sent an invoice, or waiting on a payout? Note it here and see when it is late.',
-  notCounted: 'Expected payments do not count in Safe to Spend until they arrive.',
+  notCounted: 'Not counted in Safe to Spend until the money arrives.',
   untitled: 'Expected payment',
   expectedOn: 'Expected {{date}}',
   expectedToday: 'Expected today',

@@ -7,6 +7,7 @@ export const streams = {
   thisMonth: 'This month',
   thisMonthCaption: 'this month',
   hourlyRate: '{{rate}} an hour',
+  hourlyRateShort: '{{rate}}/h',
   lastPaid: 'Last paid {{date}}',
   neverPaid: 'No payments yet',
   chart: 'Payments by month: {{months}}',

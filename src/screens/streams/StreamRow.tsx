@@ -16,7 +16,7 @@ export function StreamRow({ summary }: { summary: StreamSummary }): ReactElement
     access === 'readOnly' && t('streams.readOnly'),
     access === 'writable' &&
       stream.hourlyRateMinor !== null &&
-      t('streams.hourlyRate', { rate: formatMoney(stream.hourlyRateMinor) }),
+      t('streams.hourlyRateShort', { rate: formatMoney(stream.hourlyRateMinor) }),
     useLastPaidText(lastPaymentDate),
   ];
   const hasTotal = access !== 'archived' || currentMonthIncome.result > 0;

@@ -1,0 +1,91 @@
+import { act, screen } from '@testing-library/react-native';
+import { saveExpectedPayment } from '../../../src/modules/actions/records';
+import { openSegment } from '../../support/activityActions';
+import { createEnvironment, EMAIL, launchApp, renderApp } from '../../support/renderApp';
+import {
+  expectFigure,
+  expectRow,
+  pickDate,
+  pressControl,
+  typeText,
+} from '../../support/userActions';
+
+function seedLateInvoice(account) {
+  account.saveStream('Studio');
+  account.commit(
+    saveExpectedPayment({
+      id: 'invoice',
+      amountMinor: 500_00,
+      date: '2026-03-12',
+      streamId: 'Studio',
+      note: 'Invoice 42',
+    }),
+  );
+}
+
+async function logArrival() {
+  await openSegment('Streams');
+  await pressControl('It arrived: Studio, $500.00');
+  await pressControl('Save payment');
+}
+
+test('an expected payment without a stream is listed and does not count in Safe to Spend', async () => {
+  await renderApp();
+  await openSegment('Streams');
+
+  await pressControl('Add an expected payment');
+  await typeText('Amount', '1.234,50');
+  await pickDate('2026-03-25', 'Expected on');
+  await pressControl('Save expected payment');
+
+  expectRow(/Expected Mar 25/, '$1,234.50');
+  await pressControl('Home', 'tab');
+  expectFigure('Safe to Spend', '$1,000.00');
+});
+
+test('a late payment is shown and edited on its stream', async () => {
+  await renderApp({ seed: seedLateInvoice });
+  await openSegment('Streams');
+  await pressControl('No payments yet');
+
+  await pressControl(/3 days late/);
+  await pickDate('2026-03-15', 'Expected on');
+  await pressControl('Save expected payment');
+
+  expectRow(/Expected today/, 'Invoice 42', '$500.00');
+});
+
+test('deleting an expected payment asks first', async () => {
+  const { listServerRecords } = await renderApp({ seed: seedLateInvoice });
+  await openSegment('Streams');
+  await pressControl(/3 days late/);
+
+  await pressControl('Delete');
+  expect(screen.getByText('Delete Studio, $500.00?')).toBeOnTheScreen();
+  await pressControl('Delete');
+
+  expect(listServerRecords('expectedPayments')).toEqual([]);
+});
+
+test('"It arrived" on two devices yields one payment', async () => {
+  const firstDevice = await renderApp({ seed: seedLateInvoice });
+  act(() => firstDevice.device.network.setOnline(false));
+  await logArrival();
+  screen.unmount();
+
+  const secondDevice = createEnvironment({ server: firstDevice.server });
+  secondDevice.auth.signInAs(EMAIL);
+  await launchApp(secondDevice);
+  await logArrival();
+  screen.unmount();
+
+  firstDevice.device.network.setOnline(true);
+  await launchApp(firstDevice);
+
+  expectFigure('Safe to Spend', '$1,500.00');
+  expect(firstDevice.listServerRecords('entries')).toMatchObject([
+    { type: 'payment', amountMinor: 500_00, streamId: 'Studio', note: 'Invoice 42' },
+  ]);
+  await openSegment('Streams');
+  expect(screen.queryByText('It arrived')).toBeNull();
+});

@@ -52,9 +52,9 @@ describe('tax held', () => {
     });
   });
 
-  it('reads no days when month totals cover every release', () => {
+  it('reads no days, also when a release exceeds what earlier months reserved', () => {
     const account = createTaxedAccount();
-    account.saveRelease('tax', 100_00, '2026-04-10');
+    account.saveRelease('tax', 150_00, TODAY);
     const getDays = jest.fn(account.ledger.getDays);
     calculateHeld({ ...account.ledger, getDays }, 'tax');
     expect(getDays).not.toHaveBeenCalled();

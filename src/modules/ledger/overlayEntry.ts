@@ -1,7 +1,12 @@
 import { compareDates } from '../dates/days';
 import { getMonth } from '../dates/months';
 import type { FieldsOf } from '../records/types';
-import { addEntryToTotals, createEmptyMonth, createEmptyTotals } from './entryTotals';
+import {
+  addEntryToTotals,
+  addReservedByDay,
+  createEmptyMonth,
+  createEmptyTotals,
+} from './entryTotals';
 import type { DaySummary, EntryTotals, Ledger, MonthSummary } from './types';
 
 type EntryFields = FieldsOf<'entries'>;
@@ -28,6 +33,10 @@ function applyEntry(ledger: Ledger, id: string, entry: EntryFields, sign: 1 | -1
     createEmptyMonth(entryMonth),
     ({ month }) => month,
     [entry, sign],
+  ).map(summary =>
+    summary.month === entryMonth
+      ? { ...summary, reservedByDay: addReservedByDay(summary.reservedByDay, [entry], sign) }
+      : summary,
   );
   const days = updateSummaries<DaySummary>(
     ledger.getDays(entryMonth),

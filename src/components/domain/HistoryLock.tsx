@@ -3,20 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../primitives/Button';
 import { EmptyState } from '../primitives/EmptyState';
+import { Notice } from '../primitives/Notice';
 
-export function HistoryLock({ isSearching = false }: { isSearching?: boolean }): ReactElement {
+/** The prompt for history that the free plan hides: a card, or a one-line notice with `noticeText`. */
+export function HistoryLock({ noticeText }: { noticeText?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const action = {
+    label: t('activity.locked.action'),
+    onPress: () => navigation.navigate('Paywall', { reason: 'history' }),
+  };
+  if (noticeText) return <Notice icon="lock-closed-outline" message={noticeText} action={action} />;
   return (
     <EmptyState
       icon="lock-closed-outline"
       title={t('activity.locked.title')}
-      message={t(isSearching ? 'activity.locked.searchMessage' : 'activity.locked.message')}
+      message={t('activity.locked.message')}
     >
-      <Button
-        label={t('activity.locked.action')}
-        onPress={() => navigation.navigate('Paywall', { reason: 'history' })}
-      />
+      <Button {...action} />
     </EmptyState>
   );
 }

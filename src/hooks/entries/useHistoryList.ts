@@ -2,15 +2,13 @@ import { useMemo, useState } from 'react';
 import {
   buildHistoryPage,
   hasRecordsBefore,
+  PAGE_ITEM_COUNT,
   type HistoryPage,
 } from '../../modules/history/historyPage';
 import type { SearchResult } from '../../modules/history/historySearch';
 import { useLedger } from '../account/useAccount';
 import { usePlanLimits } from '../account/usePlan';
 import { useHistorySearch, type SearchCriteria } from './useHistorySearch';
-
-/** A few screens of rows. */
-const PAGE_ITEM_COUNT = 40;
 
 export interface HistoryList extends HistoryPage {
   /** The criteria that `items` match, and their result; undefined while everything is listed. */

@@ -32,8 +32,7 @@ export const activity = {
     title: 'Older entries are hidden',
     message:
       'The free plan shows the last 90 days. Older entries are safe and still count in your figures.',
-    searchMessage:
-      'The free plan searches the last 90 days. Older entries are safe and still count in your figures.',
+    searchMessage: 'The free plan searches only the last 90 days.',
     action: 'Unlock all history',
   },
 };

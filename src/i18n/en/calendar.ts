@@ -1,7 +1,7 @@
 export const calendar = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  goToToday: 'Go to today',
+  backToToday: 'Back to today',
   addEntry: 'Add entry',
   addExpectedPayment: 'Expect a payment',
   scheduled: 'Due and expected',

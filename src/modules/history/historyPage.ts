@@ -4,6 +4,9 @@ import type { IsoDate, IsoMonth } from '../dates/types';
 import type { DaySummary, Ledger } from '../ledger/types';
 import { listNonEntryRecords, sumReleases, type NonEntryRecord } from './nonEntryRecords';
 
+/** A few screens of rows. */
+export const PAGE_ITEM_COUNT = 40;
+
 export type DayEntries = Pick<DaySummary, 'date' | 'entryIds' | 'incomeMinor' | 'spendingMinor'>;
 
 /** The records to list: a `Ledger`, or the part of one that matched a search. */

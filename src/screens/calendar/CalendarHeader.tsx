@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { AppText } from '../../components/primitives/AppText';
 import { IconButton } from '../../components/primitives/IconButton';
+import { TextLink } from '../../components/primitives/TextLink';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useToday } from '../../hooks/app/useToday';
 import { getMonth } from '../../modules/dates/months';
 import type { IsoMonth } from '../../modules/dates/types';
+import { useTheme } from '../../theme/theme';
 
 interface CalendarHeaderProps {
   month: IsoMonth;
@@ -14,32 +17,33 @@ interface CalendarHeaderProps {
   onShowToday: () => void;
 }
 
-/** In a narrower window, the longest month names do not fit beside three buttons. */
-const MIN_LONG_TITLE_WIDTH = 390;
+/** In a narrower window, the longest month names do not fit beside the arrows. */
+const MIN_LONG_TITLE_WIDTH = 375;
 
 export function CalendarHeader({
   month,
   onMoveMonth,
   onShowToday,
 }: CalendarHeaderProps): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatMonth } = useDateFormatter();
   const { width, fontScale } = useWindowDimensions();
   const isCurrentMonth = month === getMonth(useToday());
   const monthStyle = width >= MIN_LONG_TITLE_WIDTH * fontScale ? 'longWithYear' : 'shortWithYear';
+  const title = formatMonth(month, monthStyle);
   return (
     <ScreenHeader
-      title={formatMonth(month, monthStyle)}
+      title={
+        <View style={tw`items-start`}>
+          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+          {!isCurrentMonth && <TextLink label={t('calendar.backToToday')} onPress={onShowToday} />}
+        </View>
+      }
       trailing={
         <>
-          {!isCurrentMonth && (
-            <IconButton
-              icon="today-outline"
-              color="brandText"
-              label={t('calendar.goToToday')}
-              onPress={onShowToday}
-            />
-          )}
           <IconButton
             icon="chevron-back"
             label={t('calendar.previousMonth')}

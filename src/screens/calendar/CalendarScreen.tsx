@@ -1,12 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryLock } from '../../components/domain/HistoryLock';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { Card } from '../../components/primitives/Card';
-import { Notice } from '../../components/primitives/Notice';
 import { SwipeablePage } from '../../components/primitives/SwipeablePage';
 import { usePlanLimits } from '../../hooks/account/usePlan';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
@@ -20,11 +18,10 @@ import { MonthGrid } from './MonthGrid';
 
 export function CalendarScreen({
   route,
-  navigation: tabNavigation,
+  navigation,
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const limits = usePlanLimits();
   const { formatDate } = useDateFormatter();
   const { month, days, selectedDay, selectDate, moveMonth, showToday } = useCalendar();
@@ -36,8 +33,8 @@ export function CalendarScreen({
     if (!requestedDate) return;
     selectDate(requestedDate);
     // Clearing the parameter lets a later request for the same date take effect.
-    tabNavigation.setParams({ date: undefined });
-  }, [requestedDate, selectDate, tabNavigation]);
+    navigation.setParams({ date: undefined });
+  }, [requestedDate, selectDate, navigation]);
 
   return (
     <ScrollScreen
@@ -56,13 +53,8 @@ export function CalendarScreen({
         {access !== 'locked' && <Legend days={days} />}
       </Card>
       {access === 'partlyLocked' && visibleDay && (
-        <Notice
-          icon="lock-closed-outline"
-          message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
-          action={{
-            label: t('activity.locked.action'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'history' }),
-          }}
+        <HistoryLock
+          noticeText={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
         />
       )}
       {visibleDay ? <DayDetails day={visibleDay} /> : <HistoryLock />}

@@ -30,12 +30,12 @@ export function MonthGrid({ month, days, selectedDate, onSelect }: MonthGridProp
     [days, describeDay],
   );
 
-  function renderCell(date: IsoDate, columnIndex: number): ReactElement {
+  function renderCell(date: IsoDate): ReactElement {
     const cell = cells.get(date);
-    if (!cell) return <View key={columnIndex} style={tw`flex-1`} />;
+    if (!cell) return <View key={date} style={tw`flex-1`} />;
     return (
       <DayCell
-        key={columnIndex}
+        key={date}
         {...cell}
         today={today}
         isSelected={date === selectedDate}

@@ -55,7 +55,9 @@ export function HistoryFooter({ list, onClearSearch }: HistoryFooterProps): Reac
           />
         </EmptyState>
       )}
-      {hasHiddenRecords && <HistoryLock isSearching={result !== undefined} />}
+      {hasHiddenRecords && (
+        <HistoryLock noticeText={result && t('activity.locked.searchMessage')} />
+      )}
     </View>
   );
 }

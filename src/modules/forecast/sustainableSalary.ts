@@ -49,8 +49,12 @@ function listRuns(amountsMinor: readonly number[]): MonthRun[] {
   });
 }
 
+/** The longest run wins a tie, so that consecutive months without income are named together. */
 function findMinimumRun(runs: readonly MonthRun[], getValue: (run: MonthRun) => number): MonthRun {
-  return runs.reduce((minimum, run) => (getValue(run) < getValue(minimum) ? run : minimum));
+  return runs.reduce((minimum, run) => {
+    const order = getValue(run) - getValue(minimum) || minimum.monthCount - run.monthCount;
+    return order < 0 ? run : minimum;
+  });
 }
 
 function calculateBuffer(safeToSpend: Figure): Figure {

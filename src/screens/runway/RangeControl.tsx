@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
 import type { ChartRange } from '../../hooks/runway/useChartRange';
+import { useTheme } from '../../theme/theme';
 
 interface RangeControlProps {
   range: ChartRange;
@@ -10,6 +12,7 @@ interface RangeControlProps {
 }
 
 export function RangeControl({ range, lengths, unit }: RangeControlProps): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation();
   const segments = lengths.map(length => {
     const isLocked = length > range.maxLength;
@@ -22,11 +25,13 @@ export function RangeControl({ range, lengths, unit }: RangeControlProps): React
     };
   });
   return (
-    <SegmentedControl
-      label={t(`runway.range.${unit}.label`)}
-      segments={segments}
-      value={range.length}
-      onChange={range.selectLength}
-    />
+    <View style={tw`min-w-38`}>
+      <SegmentedControl
+        label={t(`runway.range.${unit}.label`)}
+        segments={segments}
+        value={range.length}
+        onChange={range.selectLength}
+      />
+    </View>
   );
 }

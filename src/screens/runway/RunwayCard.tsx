@@ -27,13 +27,14 @@ export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): React
   const { runway, monthlyBurn, dailyBurn, note, endDate, earlyEstimate, safeToSpend } = figures;
   const count = runway.result;
   const isOverspent = safeToSpend.result < 0;
+  const countColor = isOverspent ? 'negative' : 'foreground';
   const figureText = formatQuantity(count, 'days');
   const heroStyle = useHeroTextStyle(figureText, RESERVED_WIDTH);
 
   const figure = (
     <AppText
       variant="hero"
-      color={isOverspent ? 'negative' : 'foreground'}
+      color={count === null ? 'foregroundMuted' : countColor}
       allowFontScaling={false}
       style={heroStyle}
     >

@@ -4,6 +4,7 @@ import { BarChart } from '../../components/charts/BarChart';
 import { AppText } from '../../components/primitives/AppText';
 import { Divider } from '../../components/primitives/Divider';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import { useMonthLabel } from '../../hooks/runway/useMonthLabel';
@@ -16,6 +17,7 @@ import { FigureSentence } from './FigureSentence';
 export function SalaryDetails({ result }: { result: SustainableSalary }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useNumberFormatter();
+  const { formatMonth } = useDateFormatter();
   const formatMonthLabel = useMonthLabel();
   const showBreakdown = useShowBreakdown();
   const { salary, mean, buffer, months, limit } = result;
@@ -26,7 +28,7 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
     limit && month >= limit.startMonth && month <= limit.endMonth ? 'orange' : 'positive';
   const figures = [
     {
-      label: t('runway.salary.takeHome', { month: formatMonthLabel(selected.month) }),
+      label: t('runway.salary.takeHome', { month: formatMonth(selected.month, 'short') }),
       figure: selected.takeHome,
       dotColor: getBarColor(selected.month),
     },

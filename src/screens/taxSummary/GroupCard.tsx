@@ -26,15 +26,19 @@ export function GroupCard<Group extends { id: string }>({
   if (rows.length === 0) return null;
   return (
     <ChartCard title={title}>
-      {rows.map(({ group, total }) => (
-        <ProportionRow
-          key={group?.id ?? UNASSIGNED_KEY}
-          {...describeGroup(group)}
-          value={formatMoney(total.result)}
-          fraction={total.result / totalMinor}
-          onPress={() => showBreakdown(total)}
-        />
-      ))}
+      {rows.map(({ group, total }) => {
+        const description = describeGroup(group);
+        const namedTerms = total.terms.map(term => ({ ...term, name: description.title }));
+        return (
+          <ProportionRow
+            key={group?.id ?? UNASSIGNED_KEY}
+            {...description}
+            value={formatMoney(total.result)}
+            fraction={total.result / totalMinor}
+            onPress={() => showBreakdown({ ...total, terms: namedTerms })}
+          />
+        );
+      })}
     </ChartCard>
   );
 }

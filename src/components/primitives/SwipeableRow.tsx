@@ -28,8 +28,9 @@ export function SwipeableRow({ actions, ...rowProps }: SwipeableRowProps): React
   useEffect(() => swipeableRef.current?.reset(), [rowProps.title, rowProps.value]);
 
   function renderActions(swipeable: SwipeableMethods): ReactElement {
+    // The margin keeps the actions from showing around a closed row at a fractional pixel density.
     return (
-      <View aria-hidden style={tw`flex-row`}>
+      <View aria-hidden style={tw`m-px flex-row`}>
         {actions.map(action => (
           <Touchable
             key={action.label}

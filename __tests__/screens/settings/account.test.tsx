@@ -72,6 +72,12 @@ describe('deleting the account', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
   });
 
+  test('repeats the subscription warning in the confirmation', async () => {
+    await openDeleteAccount();
+    await pressControl('Delete my account');
+    expect(screen.getByText(/keeps renewing until you cancel it/)).toBeOnTheScreen();
+  });
+
   test('erases the server’s and the device’s data, then signs out', async () => {
     const { server, uid, accountStorages } = await openDeleteAccount();
 

@@ -63,7 +63,7 @@ export const legal = {
       },
       deletion: {
         heading: 'Changing and deleting',
-        body: 'You can edit or export your entries at any time. A record that you delete stays in your account, marked as deleted, so that your other phones remove it too. Deleting your account erases all of it from the server and from that phone.',
+        body: 'You can edit or export your entries at any time. A record that you delete stays in your account, marked as deleted, so that your other phones remove it too. Deleting your account erases all of it from the server and from that phone. A server backup can hold a copy until it expires.',
       },
       otherDevices: {
         heading: 'Copies on your phones',

@@ -116,7 +116,8 @@ export const settings = {
     submit: 'Delete my account',
     deleting: 'Deleting your account',
     confirmTitle: 'Delete {{email}}?',
-    confirmMessage: 'All of your records are erased for good. Nobody can bring them back.',
+    confirmMessage:
+      'All of your records are erased for good. If you have a subscription, it keeps renewing until you cancel it in the store.',
     confirm: 'Delete for good',
     failure:
       'We could not confirm the deletion, so nothing was removed from this phone. Check your connection and try again to finish.',

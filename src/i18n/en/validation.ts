@@ -2,7 +2,7 @@ export const validation = {
   amount: {
     title: 'Check the amount',
     empty: 'Type an amount.',
-    aboveHeld: 'That is more than is held.',
+    aboveHeld: 'This reserve does not hold that much.',
     aboveGoal: 'That would take the fund past your goal. Move less, or raise the goal.',
     zero: 'It must be more than zero.',
     negative: 'Leave out the minus sign.',

@@ -1,4 +1,3 @@
-import { runInThisContext } from 'node:vm';
 import {
   addDays,
   countDaysBetween,
@@ -13,9 +12,7 @@ import {
   getDateInMonth,
   listMonths,
 } from '../../../src/modules/dates/months';
-
-// Jest's `process.env` is a copy. Only an assignment to the real one changes the time zone.
-const hostEnvironment = runInThisContext('process.env');
+import { restoreTimeZone, setTimeZone } from '../../support/setTimeZone';
 
 // The offsets are those of `getTimezoneOffset` in January and July 2018, when Brazil still had DST.
 describe.each([
@@ -24,17 +21,10 @@ describe.each([
   ['Asia/Kolkata', -330, -330, '2018-07-02'],
   ['Pacific/Kiritimati', -840, -840, '2018-07-02'],
 ])('dates in %s', (timeZone, januaryOffset, julyOffset, expectedLocalDate) => {
-  const originalTimeZone = hostEnvironment.TZ;
   const dates = Array.from({ length: 365 }, (_, index) => addDays('2018-01-01', index));
 
-  beforeAll(() => {
-    hostEnvironment.TZ = timeZone;
-  });
-
-  afterAll(() => {
-    if (originalTimeZone === undefined) delete hostEnvironment.TZ;
-    else hostEnvironment.TZ = originalTimeZone;
-  });
+  beforeAll(() => setTimeZone(timeZone));
+  afterAll(restoreTimeZone);
 
   it('runs in that time zone', () => {
     expect(new Date(2018, 0, 15).getTimezoneOffset()).toBe(januaryOffset);

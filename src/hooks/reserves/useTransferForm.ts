@@ -42,9 +42,10 @@ export function useTransferForm(kind: ReserveKind): TransferFormState {
     [ledger, id, kind],
   );
   const schema = useMemo(() => createTransferSchema(currency, limits), [currency, limits]);
+  const defaultValues: TransferValues = { direction: limits.in === 0 ? 'out' : 'in', amount: '' };
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { direction: limits.in === 0 ? 'out' : 'in', amount: '' },
+    defaultValues,
   });
   const [direction, amount] = useWatch({ control: form.control, name: ['direction', 'amount'] });
   const { isSubmitted } = form.formState;

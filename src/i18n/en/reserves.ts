@@ -2,7 +2,7 @@ export const reserves = {
   tax: {
     title: 'Tax reserve',
     held: 'Tax held',
-    caption: 'Still in your balance, but kept out of Safe to Spend.',
+    caption: 'Kept out of Safe to Spend.',
     release: 'I paid tax',
     rate: 'Tax rate',
     rateSources: {
@@ -29,8 +29,8 @@ export const reserves = {
   },
   history: {
     title: 'History',
-    paymentCount_one: 'Put aside from {{count, number}} payment',
-    paymentCount_other: 'Put aside from {{count, number}} payments',
+    paymentCount_one: 'From {{count, number}} payment',
+    paymentCount_other: 'From {{count, number}} payments',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'What your payments put aside, and what you take out, appears here.',
     locked: 'The free plan lists the last 90 days. Anything older still counts.',

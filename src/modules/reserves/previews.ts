@@ -1,6 +1,6 @@
-import type { RecordInput } from '../actions/records';
 import { omitAdjustment } from '../actions/adjustments';
 import { resolveAffectsBalance } from '../actions/balanceCheckpoint';
+import type { RecordInput } from '../actions/records';
 import type { ReleaseInput } from '../actions/releases';
 import type { IsoDate } from '../dates/types';
 import { calculateSafeToSpend, type SafeToSpendFigures } from '../figures/safeToSpend';

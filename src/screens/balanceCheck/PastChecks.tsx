@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdjustmentRow } from '../../components/domain/AdjustmentRow';
+import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { PagedListCard } from '../../components/primitives/PagedListCard';
 import { useVisibleHistory } from '../../hooks/reserves/useVisibleHistory';
 import type { Adjustment } from '../../modules/records/types';
-import { HistoryLockNotice } from '../reserves/HistoryLockNotice';
 
 export function PastChecks({ checks }: { checks: readonly Adjustment[] }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function PastChecks({ checks }: { checks: readonly Adjustment[] }): React
           renderRow={check => <AdjustmentRow key={check.id} adjustment={check} showDate />}
         />
       )}
-      {hasHiddenItems && <HistoryLockNotice />}
+      {hasHiddenItems && <HistoryLockNotice message={t('reserves.history.locked')} />}
     </>
   );
 }

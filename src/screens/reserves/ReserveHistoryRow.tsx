@@ -27,7 +27,7 @@ export const ReserveHistoryRow = memo(function ReserveHistoryRow({
     <ListRow
       icon="arrow-down-outline"
       iconColor={kind}
-      title={formatMonth(item.month, 'longWithYear')}
+      title={formatMonth(item.month, 'shortWithYear')}
       subtitle={t('reserves.history.paymentCount', { count: item.paymentCount })}
       value={formatMoney(item.amountMinor, { showPlusSign: true })}
       valueColor={kind}

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/domain/Disclaimer';
+import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -13,7 +14,6 @@ import { useVisibleHistory } from '../../hooks/reserves/useVisibleHistory';
 import { listReserveHistory } from '../../modules/reserves/history';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EmergencyOverview } from './EmergencyOverview';
-import { HistoryLockNotice } from './HistoryLockNotice';
 import { ReserveHistoryRow } from './ReserveHistoryRow';
 import { TaxOverview } from './TaxOverview';
 
@@ -41,7 +41,7 @@ export function ReserveScreen({ route, navigation }: StackScreenProps<'Reserve'>
           message={t('reserves.history.emptyMessage')}
         />
       )}
-      {hasHiddenItems && <HistoryLockNotice />}
+      {hasHiddenItems && <HistoryLockNotice message={t('reserves.history.locked')} />}
       {kind === 'tax' && <Disclaimer />}
     </>
   );

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '../../components/layout/SectionHeader';
-import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { Notice } from '../../components/primitives/Notice';
 import { Toggle } from '../../components/primitives/Toggle';
@@ -9,6 +7,7 @@ import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useServices } from '../../hooks/app/useServices';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { BILL_REMINDER_HOUR, RECAP_HOUR } from '../../modules/reminders/reminderTimes';
+import { SettingsGroup } from './SettingsGroup';
 
 const REMINDER_ROWS = [
   { key: 'billReminders', icon: 'notifications-outline', color: 'bill', hour: BILL_REMINDER_HOUR },
@@ -22,8 +21,7 @@ export function ReminderSettings(): ReactElement {
   const { permissionStatus, isReminderOn, setReminder } = useReminderSettings();
   return (
     <>
-      <SectionHeader variant="overline" title={t('reminders.title')} />
-      <ListCard>
+      <SettingsGroup title={t('reminders.title')}>
         {REMINDER_ROWS.map(({ key, icon, color, hour }) => (
           <ListRow
             key={key}
@@ -40,7 +38,7 @@ export function ReminderSettings(): ReactElement {
             }
           />
         ))}
-      </ListCard>
+      </SettingsGroup>
       {permissionStatus === 'denied' && (
         <Notice
           tone="error"

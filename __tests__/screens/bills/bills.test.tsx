@@ -121,6 +121,17 @@ test('editing a bill while it is due on February 28 keeps its anchor on day 31',
   expectRow(/March 31/, '$250.00');
 });
 
+test('moving a monthly bill back to a paid month warns of the unpaid months after it', async () => {
+  await renderBills(account =>
+    seedPayment(account, account.saveBill('2026-02-20', 'monthly'), '2026-02'),
+  );
+  await pressControl('In 5 days');
+
+  await pickDate('2026-02-05', 'Next due date');
+
+  expect(screen.getByText(/each unpaid month since then is overdue/)).toBeOnTheScreen();
+});
+
 test('deleting a bill asks first and keeps its expenses', async () => {
   const { listServerRecords } = await renderBills(account =>
     seedPayment(account, seedRent(account), '2026-03'),

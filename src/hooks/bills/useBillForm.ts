@@ -4,6 +4,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { saveBill } from '../../modules/actions/bills';
 import { getNextDueDate } from '../../modules/bills/occurrences';
+import { getDayOfMonth } from '../../modules/dates/days';
 import { getMonth } from '../../modules/dates/months';
 import { createBillSchema, type BillDraft, type BillValues } from '../../modules/forms/billSchemas';
 import type { Bill } from '../../modules/records/types';
@@ -47,13 +48,22 @@ export function useBillForm(billId: string | undefined): BillFormState {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const closeForm = useFormExit(form.formState.isDirty);
   const [dueDate, repeat] = useWatch({ control: form.control, name: ['dueDate', 'repeat'] });
-  // A one-off bill keeps its paid state when its date moves.
-  const paidDate = stored?.repeat === 'none' && repeat === 'none' ? stored.dueDate : dueDate;
+
+  function isOverdueAfterSave(): boolean {
+    const ledger = store.getLedger();
+    if (repeat === 'monthly')
+      return (
+        getNextDueDate(ledger, { id, dueDate, repeat, anchorDay: getDayOfMonth(dueDate) }) < today
+      );
+    // A one-off bill keeps its paid state when its date moves.
+    const paymentMonth = getMonth(stored?.repeat === 'none' ? stored.dueDate : dueDate);
+    return dueDate < today && !ledger.getBillPayments(id).has(paymentMonth);
+  }
 
   return {
     stored,
     form,
-    isOverdue: dueDate < today && !store.getLedger().getBillPayments(id).has(getMonth(paidDate)),
+    isOverdue: isOverdueAfterSave(),
     saveAndClose: form.handleSubmit(draft => {
       if (!commit(ledger => saveBill(ledger, { id, ...draft }))) return;
       showToast(t('bills.form.saved'));

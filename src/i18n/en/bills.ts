@@ -30,7 +30,7 @@ export const bills = {
     skipHint: 'To skip a month, move this date to the month after.',
     pastDate: {
       none: 'This date has passed, so the bill is overdue until you mark it paid.',
-      monthly: 'This date has passed, so each month since then is overdue until you mark it paid.',
+      monthly: 'This date has passed, so each unpaid month since then is overdue.',
     },
     repeat: 'Repeat',
     repeats: { none: 'One time', monthly: 'Monthly' },

@@ -22,7 +22,9 @@ export interface BillOccurrence {
   expenses: readonly Entry[];
 }
 
-function getDueDate(bill: Bill, month: IsoMonth): IsoDate {
+type BillSchedule = Pick<Bill, 'id' | 'dueDate' | 'anchorDay' | 'repeat'>;
+
+function getDueDate(bill: BillSchedule, month: IsoMonth): IsoDate {
   return month === getMonth(bill.dueDate) ? bill.dueDate : getDateInMonth(month, bill.anchorDay);
 }
 
@@ -92,7 +94,7 @@ export function listOccurrences(
  * The due date of the earliest unpaid occurrence, or of a one-off bill whether or not it is paid.
  * The bill form shows this date, and `saveBill` takes it.
  */
-export function getNextDueDate(ledger: Ledger, bill: Bill): IsoDate {
+export function getNextDueDate(ledger: Ledger, bill: BillSchedule): IsoDate {
   const payments = ledger.getBillPayments(bill.id);
   let month = getMonth(bill.dueDate);
   while (bill.repeat === 'monthly' && payments.has(month)) month = addMonths(month, 1);

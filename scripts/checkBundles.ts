@@ -27,6 +27,7 @@ function checkBundle(platform: string): void {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${join(OUTPUT_DIRECTORY, platform)}`,
   ];
   execFileSync('react-native', ['bundle', ...bundleOptions], {
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -2,7 +2,7 @@ export const activity = {
   segmentsLabel: 'What to show',
   segments: { entries: 'Entries', streams: 'Streams', bills: 'Bills' },
   add: { entries: 'New entry', streams: 'Add a stream', bills: 'Add a bill' },
-  search: 'Search name, note or amount',
+  search: 'Search entries',
   searching: 'Searching',
   matchCount_one: '{{count, number}} match',
   matchCount_other: '{{count, number}} matches',
@@ -25,7 +25,7 @@ export const activity = {
   },
   noMatch: {
     title: 'Nothing matches',
-    message: 'Try another name, note or amount, or look through everything again.',
+    message: 'You can search by stream, category, note or amount.',
     action: 'Show everything',
   },
   locked: {

@@ -10,11 +10,10 @@ import type { Ledger } from '../ledger/types';
 export const DAY_MARKS = ['payday', 'spending', 'bill', 'expected', 'late', 'adjustment'] as const;
 export type DayMark = (typeof DAY_MARKS)[number];
 
-/** A hidden day is the same as an empty one except for `isHidden`. */
+/** A hidden day equals an empty one except for `isHidden`. Entries are read once it is selected. */
 export interface CalendarDay extends MoneyFlow {
   date: IsoDate;
   isHidden: boolean;
-  entryIds: readonly string[];
   nonEntries: readonly NonEntryRecord[];
   bills: readonly BillOccurrence[];
   expectedPayments: readonly PendingPayment[];
@@ -44,7 +43,6 @@ export function buildCalendarMonth(
       isHidden: isDateHidden(date),
       incomeMinor: summary?.incomeMinor ?? 0,
       outflowMinor: (summary?.spendingMinor ?? 0) + sumReleases(dayNonEntries),
-      entryIds: summary?.entryIds ?? [],
       nonEntries: dayNonEntries,
       bills: bills.filter(({ dueDate }) => dueDate === date),
       expectedPayments: payments.filter(payment => payment.date === date),

@@ -37,8 +37,13 @@ const TEXT_COLUMNS: readonly Column[] = ['stream', 'category', 'note'];
 /** Without it, Excel reads the file in a legacy code page and corrupts accents. */
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
-/** A cell that a spreadsheet would evaluate. A negative amount is not one. */
-const FORMULA_PATTERN = /^(?!-\d+[.,]\d\d$)\s*[=+\-@]/;
+/** Text that a spreadsheet would evaluate as a formula, or convert to a number, date or time. */
+const CONVERTIBLE_TEXT = /^\s*[=+\-@]|^[\d\s.,:/%-]+$/;
+
+/** Papa's `escapeFormulae` applies to every column, so it would turn negative amounts into text. */
+function escapeText(text: string | undefined): string | undefined {
+  return text && CONVERTIBLE_TEXT.test(text) ? `'${text}` : text;
+}
 
 function formatCells(
   row: ExportRow,
@@ -53,9 +58,9 @@ function formatCells(
     type: labels.types[row.type],
     amount: formatNumber(row.amountMinor),
     currency,
-    stream: row.streamName,
-    category: row.categoryName,
-    note: row.note,
+    stream: escapeText(row.streamName),
+    category: escapeText(row.categoryName),
+    note: escapeText(row.note),
     hours: formatNumber(row.hoursHundredths),
     tax: formatNumber(row.taxMinor),
     emergency: formatNumber(row.emergencyMinor),
@@ -78,7 +83,6 @@ export function* generateCsv(
     delimiter: decimalMark === ',' ? ';' : ',',
     newline: NEWLINE,
     quotes: COLUMNS.map(column => TEXT_COLUMNS.includes(column)),
-    escapeFormulae: FORMULA_PATTERN,
   };
   const chunks = [
     BYTE_ORDER_MARK + Papa.unparse([COLUMNS.map(key => labels.columns[key])], config),

@@ -14,7 +14,7 @@ import { useLedger } from '../../hooks/account/useAccount';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useToday } from '../../hooks/app/useToday';
 import type { CalendarDay } from '../../modules/calendar/calendarMonth';
-import { getEntries } from '../../modules/ledger/lookups';
+import { listEntriesOnDate } from '../../modules/ledger/lookups';
 import { useTheme } from '../../theme/theme';
 
 /** What was logged on `day`, then what is due or expected on it. */
@@ -24,9 +24,10 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
   const navigation = useNavigation();
   const ledger = useLedger();
   const { formatDate } = useDateFormatter();
-  const { date, entryIds, nonEntries, bills, expectedPayments } = day;
+  const { date, nonEntries, bills, expectedPayments } = day;
+  const entries = listEntriesOnDate(ledger, date);
   const isFuture = date > useToday();
-  const hasRecords = entryIds.length + nonEntries.length > 0;
+  const hasRecords = entries.length + nonEntries.length > 0;
   const hasScheduled = bills.length + expectedPayments.length > 0;
 
   const addAction = isFuture
@@ -41,7 +42,7 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
       <SectionHeader title={formatDate(date, 'full')} action={addAction} />
       {hasRecords && (
         <ListCard>
-          {getEntries(ledger, entryIds).map(entry => (
+          {entries.map(entry => (
             <EntryRow key={entry.id} entry={entry} />
           ))}
           {nonEntries.map(({ type, record }) =>

@@ -11,7 +11,7 @@ async function openRunway(options = {}) {
 
 function stepChartBack(name) {
   const nativeEvent = { actionName: 'decrement' };
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent });
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent });
 }
 
 function seedUnevenIncome(account) {
@@ -50,7 +50,7 @@ describe('a free account', () => {
   it("shows the exact values of the chart's selected month", async () => {
     await openRunway({ seed: seedUnevenIncome });
     stepChartBack(/money in and out/);
-    expect(screen.getByRole('slider', { name: /money in and out/ })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: /money in and out/ })).toHaveAccessibilityValue({
       text: 'In, February: $4,200.00; Out: $4,200.00; Left over: $0.00',
     });
   });

@@ -88,7 +88,8 @@ export function ChartFrame({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS derives the adjustable trait from this value, and not from `role="slider"`.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={pointCount - 1}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../components/domain/EntryRow';
+import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -65,14 +66,7 @@ export function StreamDetailScreen({
               ))}
             </ListCard>
           ) : (
-            <Notice
-              icon="lock-closed-outline"
-              message={t('streams.detail.hiddenPayments')}
-              action={{
-                label: t('common.seePremium'),
-                onPress: () => navigation.navigate('Paywall', { reason: 'history' }),
-              }}
-            />
+            <HistoryLockNotice message={t('streams.detail.hiddenPayments')} />
           )}
           <SectionHeader title={t('streams.detail.byMonth')} />
           <StreamMonthsCard months={months} />

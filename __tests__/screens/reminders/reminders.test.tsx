@@ -10,7 +10,7 @@ import {
   renderApp,
   restartApp,
 } from '../../support/renderApp';
-import { logEntry, pressControl } from '../../support/userActions';
+import { logEntry, openEntryForm, pressControl, typeText } from '../../support/userActions';
 
 const BILL_REMINDER_ID = 'bill:rent:2026-03-16';
 
@@ -48,7 +48,7 @@ test('a denial leaves the toggle off and links to system settings', async () => 
   await pressControl('Settings');
 
   await pressControl('Evening recap', 'switch');
-  await pressControl('Open phone settings');
+  await pressControl('Open settings');
 
   expect(screen.getByRole('switch', { name: 'Evening recap' })).not.toBeChecked();
   expect(readLedger().settings.eveningRecap).toBe(false);
@@ -151,6 +151,17 @@ test('the reminder of a deleted bill opens the Bills segment', async () => {
   await pressReminder(notifier, 'bill:deleted:2026-03-16');
 
   expect(screen.getByRole('radio', { name: 'Bills' })).toBeChecked();
+});
+
+test('a recap asks before it closes a form with unsaved input', async () => {
+  const { notifier } = await renderWithReminders();
+  await openEntryForm();
+  await typeText('Amount', '12');
+
+  await pressReminder(notifier, 'recap:2026-02-27');
+  await pressControl('Discard');
+
+  expect(screen.getByRole('heading', { name: /February 27/ })).toBeOnTheScreen();
 });
 
 test('a recap that launches the app opens its day in Calendar', async () => {

@@ -2,8 +2,8 @@ export const reminders = {
   title: 'Reminders',
   billReminders: { title: 'Bill reminders', hint: '{{time}} the day before' },
   eveningRecap: { title: 'Evening recap', hint: '{{time}} every day' },
-  denied: 'Notifications are off for Tideover on this phone. Allow them, then try again.',
-  openSettings: 'Open phone settings',
+  denied: 'Allow notifications on this phone, then try again.',
+  openSettings: 'Open settings',
   permissionNeeded:
     'Your account has reminders on, but this phone has not allowed them. Switch one on to get them here.',
   notifications: {

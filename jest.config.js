@@ -2,8 +2,7 @@ const UNIT_TEST_DIRECTORIES = '{modules,store,sync,i18n,dev}';
 const APP_TEST_DIRECTORIES = '{acceptance,screens,components,platform}';
 const EMULATOR_TEST_DIRECTORIES = '{rules,functions,api}';
 
-const esmPackages =
-  'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify|@firebase|uuid';
+const esmPackages = 'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@firebase|uuid';
 const transformIgnorePatterns = [`node_modules/(?!(${esmPackages})/)`];
 
 module.exports = {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -23,9 +23,6 @@ interface SwipeableRowProps extends ListRowProps {
 /** A row whose actions appear on a left swipe. Screen readers get them as accessibility actions. */
 export function SwipeableRow({ actions, ...rowProps }: SwipeableRowProps): ReactElement {
   const { tw } = useTheme();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  // A recycling list reuses this row for another record, which must not inherit open actions.
-  useEffect(() => swipeableRef.current?.reset(), [rowProps.title, rowProps.value]);
 
   function renderActions(swipeable: SwipeableMethods): ReactElement {
     // The margin keeps the actions from showing around a closed row at a fractional pixel density.
@@ -53,7 +50,6 @@ export function SwipeableRow({ actions, ...rowProps }: SwipeableRowProps): React
 
   return (
     <ReanimatedSwipeable
-      ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={tw`bg-cardBackground`}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}

@@ -24,11 +24,14 @@ export function ActivityScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addStream = useAddStream();
-  const segment = route.params?.segment ?? 'entries';
-  const { Content, addRecord } = {
-    entries: { Content: EntriesSegment, addRecord: () => navigation.navigate('EntryForm', {}) },
-    streams: { Content: StreamsSegment, addRecord: addStream },
-    bills: { Content: BillsSegment, addRecord: () => navigation.navigate('BillForm', {}) },
+  const { segment = 'entries', streamId } = route.params ?? {};
+  const { content, addRecord } = {
+    entries: {
+      content: <EntriesSegment key={streamId} streamId={streamId} />,
+      addRecord: () => navigation.navigate('EntryForm', {}),
+    },
+    streams: { content: <StreamsSegment />, addRecord: addStream },
+    bills: { content: <BillsSegment />, addRecord: () => navigation.navigate('BillForm', {}) },
   }[segment];
 
   return (
@@ -44,10 +47,10 @@ export function ActivityScreen({
           label={t('activity.segmentsLabel')}
           segments={SEGMENTS.map(value => ({ value, label: t(`activity.segments.${value}`) }))}
           value={segment}
-          onChange={value => tabNavigation.setParams({ segment: value })}
+          onChange={value => tabNavigation.setParams({ segment: value, streamId: undefined })}
         />
       </View>
-      <Content />
+      {content}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryLock } from '../../components/domain/HistoryLock';
+import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { Card } from '../../components/primitives/Card';
@@ -53,8 +54,8 @@ export function CalendarScreen({
         {access !== 'locked' && <Legend days={days} />}
       </Card>
       {access === 'partlyLocked' && visibleDay && (
-        <HistoryLock
-          noticeText={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
+        <HistoryLockNotice
+          message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
         />
       )}
       {visibleDay ? <DayDetails day={visibleDay} /> : <HistoryLock />}

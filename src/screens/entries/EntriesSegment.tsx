@@ -13,11 +13,14 @@ import { SearchSummary } from './SearchSummary';
 
 const NO_FILTER: HistoryFilter = { type: 'all' };
 
-export function EntriesSegment(): ReactElement {
+/** `streamId` is the initial filter. */
+export function EntriesSegment({ streamId }: { streamId?: string }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [chosenFilter, setChosenFilter] = useState(NO_FILTER);
+  const [chosenFilter, setChosenFilter] = useState<HistoryFilter>(
+    streamId ? { type: 'payment', groupKey: streamId } : NO_FILTER,
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = useFilterOptions();
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HistoryLock } from '../../components/domain/HistoryLock';
+import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Skeleton } from '../../components/primitives/Skeleton';
@@ -55,9 +56,12 @@ export function HistoryFooter({ list, onClearSearch }: HistoryFooterProps): Reac
           />
         </EmptyState>
       )}
-      {hasHiddenRecords && (
-        <HistoryLock noticeText={result && t('activity.locked.searchMessage')} />
-      )}
+      {hasHiddenRecords &&
+        (result ? (
+          <HistoryLockNotice message={t('activity.locked.searchMessage')} />
+        ) : (
+          <HistoryLock />
+        ))}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { useBottomPadding } from '../../components/layout/useBottomPadding';
 import type { HistoryList } from '../../hooks/entries/useHistoryList';
@@ -14,11 +14,8 @@ interface HistoryListViewProps {
   onClearSearch: () => void;
 }
 
-/** Keeping the visible rows in position would put a new entry above the top of the list. */
-const POSITION_OPTIONS = { disabled: true };
-
-const getItemKey = (item: HistoryItem): string => item.key;
-const getItemType = (item: HistoryItem): string => item.type;
+/** In screen heights. The default of 21 would keep about 200 swipeable rows mounted. */
+const WINDOW_SIZE = 7;
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   if (item.type !== 'day') return <HistoryRow item={item} />;
@@ -29,21 +26,16 @@ function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
 export function HistoryListView({ list, onClearSearch }: HistoryListViewProps): ReactElement {
   const { tw } = useTheme();
   const bottomPadding = useBottomPadding();
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list.criteria]);
 
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
+      // New criteria start at the top, without the row offsets measured for the previous ones.
+      key={JSON.stringify(list.criteria)}
       data={list.items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
+      windowSize={WINDOW_SIZE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

@@ -29,8 +29,14 @@ export interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
-/** The value moves below the title when less than this width, in points, is left for the title. */
 const MIN_TITLE_WIDTH = 84;
+const AVERAGE_LETTER_WIDTH = 8.4;
+
+/** The value moves below the title when less than this width, in points, is left for the title. */
+function estimateTitleWidth(title: string): number {
+  const wordWidths = title.split(' ').map(word => word.length * AVERAGE_LETTER_WIDTH);
+  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
+}
 
 export function ListRow({
   title,
@@ -58,7 +64,7 @@ export function ListRow({
     <>
       {icon && <IconBadge name={icon} color={iconColor} />}
       <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3`}>
-        <View style={[tw`shrink grow`, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[tw`shrink grow`, { flexBasis: estimateTitleWidth(title) * fontScale }]}>
           <AppText variant="row" color={titleColor} numberOfLines={2}>
             {title}
           </AppText>

@@ -92,3 +92,14 @@ test('an offline first restore shows neither figures nor onboarding', async () =
 
   expect(screen.getByText('Your records are not here yet')).toBeOnTheScreen();
 });
+
+test('the privacy policy opens before sign-in and keeps the typed address', async () => {
+  await launchApp(createEnvironment());
+  await typeText('Email', EMAIL);
+
+  await pressControl('Privacy');
+  expect(screen.getByRole('heading', { name: /^Privacy/ })).toBeOnTheScreen();
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/primitives/ListRow';
-import { LEGAL_ICONS } from '../legal/LegalScreen';
+import { LEGAL_ICONS } from '../legal/LegalDocument';
 import { SettingsGroup } from './SettingsGroup';
 
 export function LegalGroup(): ReactElement {

@@ -6,18 +6,26 @@ import { TextField } from '../../components/forms/TextField';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { AppText } from '../../components/primitives/AppText';
 import { Button } from '../../components/primitives/Button';
+import { TextLink } from '../../components/primitives/TextLink';
 import { useIsKeyboardVisible } from '../../hooks/app/useIsKeyboardVisible';
 import type { SignIn } from '../../hooks/signIn/useSignIn';
 import { useTheme } from '../../theme/theme';
+import type { LegalDocumentId } from '../legal/LegalDocument';
 import { IncomeIllustration } from './IncomeIllustration';
 
 interface EmailStepProps {
   signIn: SignIn;
   emailText: string;
   onChangeEmailText: (text: string) => void;
+  onOpenDocument: (document: LegalDocumentId) => void;
 }
 
-export function EmailStep({ signIn, emailText, onChangeEmailText }: EmailStepProps): ReactElement {
+export function EmailStep({
+  signIn,
+  emailText,
+  onChangeEmailText,
+  onOpenDocument,
+}: EmailStepProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -50,6 +58,17 @@ export function EmailStep({ signIn, emailText, onChangeEmailText }: EmailStepPro
       <AppText variant="caption" color="foregroundMuted" style={tw`text-center`}>
         {t('signIn.sameStep')}
       </AppText>
+      {!isKeyboardVisible && (
+        <View style={tw`flex-row flex-wrap justify-center gap-x-5`}>
+          {(['terms', 'privacy'] as const).map(document => (
+            <TextLink
+              key={document}
+              label={t(`paywall.${document}`)}
+              onPress={() => onOpenDocument(document)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 

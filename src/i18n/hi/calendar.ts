@@ -1,0 +1,35 @@
+import type * as en from '../en/calendar';
+
+export const calendar: typeof en.calendar = {
+  previousMonth: 'पिछला महीना',
+  nextMonth: 'अगला महीना',
+  backToToday: 'आज पर लौटें',
+  addEntry: 'एंट्री जोड़ें',
+  addExpectedPayment: 'आने वाला पेमेंट जोड़ें',
+  scheduled: 'भरना है और आना है',
+  emptyDay: 'इस दिन कोई एंट्री नहीं है।',
+  emptyFutureDay: 'इस दिन न कुछ भरना है, न कुछ आना है।',
+  partlyLocked: 'फ़्री प्लान में {{date}} से पहले के दिन छिपे हैं।',
+  legend: {
+    payday: 'मिला',
+    spending: 'खर्च',
+    bill: 'बिल',
+    expected: 'आना है',
+    late: 'लेट',
+    adjustment: 'एडजस्टमेंट',
+  },
+  spoken: {
+    today: 'आज',
+    hidden: 'फ़्री प्लान में छिपा है',
+    income: '{{amount}} आए',
+    outflow: '{{amount}} गए',
+    bill_one: '{{count, number}} बिल भरना है',
+    bill_other: '{{count, number}} बिल भरने हैं',
+    expected_one: '{{count, number}} पेमेंट आना है',
+    expected_other: '{{count, number}} पेमेंट आने हैं',
+    late_one: '{{count, number}} पेमेंट लेट है',
+    late_other: '{{count, number}} पेमेंट लेट हैं',
+    adjustment_one: '{{count, number}} एडजस्टमेंट',
+    adjustment_other: '{{count, number}} एडजस्टमेंट',
+  },
+};

@@ -1,0 +1,30 @@
+import type * as en from '../en/categories';
+
+export const categories: typeof en.categories = {
+  title: 'कैटेगरी',
+  add: 'नई कैटेगरी',
+  edit: 'कैटेगरी बदलें',
+  unnamed: 'आपकी कैटेगरी',
+  name: 'नाम',
+  namePlaceholder: 'जैसे पढ़ाई या सॉफ़्टवेयर',
+  icon: 'आइकन',
+  color: 'रंग',
+  colors: {
+    violet: 'बैंगनी',
+    blue: 'नीला',
+    teal: 'फ़िरोज़ी',
+    green: 'हरा',
+    amber: 'पीला',
+    orange: 'नारंगी',
+    rose: 'लाल',
+    pink: 'गुलाबी',
+    slate: 'स्लेटी',
+  },
+  save: 'कैटेगरी सेव करें',
+  monthCount_one: 'इस महीने {{count, number}} खर्च',
+  monthCount_other: 'इस महीने {{count, number}} खर्च',
+  noneThisMonth: 'इस महीने कुछ नहीं',
+  deleteMessage: 'इसके खर्च बने रहेंगे और “बिना कैटेगरी” हो जाएँगे।',
+  emptyTitle: 'कोई कैटेगरी नहीं',
+  emptyMessage: 'पैसा कहाँ जाता है, यह देखने के लिए कैटेगरी जोड़ें। तब तक खर्च “बिना कैटेगरी” रहेंगे।',
+};

@@ -1,0 +1,35 @@
+import type * as en from '../en/calendar';
+
+export const calendar: typeof en.calendar = {
+  previousMonth: 'Mês anterior',
+  nextMonth: 'Próximo mês',
+  backToToday: 'Voltar para hoje',
+  addEntry: 'Lançar',
+  addExpectedPayment: 'Prever recebimento',
+  scheduled: 'A pagar e a receber',
+  emptyDay: 'Nada lançado neste dia.',
+  emptyFutureDay: 'Nada a pagar ou a receber neste dia.',
+  partlyLocked: 'Os dias antes de {{date}} ficam ocultos no plano grátis.',
+  legend: {
+    payday: 'Recebido',
+    spending: 'Gasto',
+    bill: 'Conta',
+    expected: 'Previsto',
+    late: 'Atrasado',
+    adjustment: 'Ajuste',
+  },
+  spoken: {
+    today: 'hoje',
+    hidden: 'oculto no plano grátis',
+    income: 'entrada de {{amount}}',
+    outflow: 'saída de {{amount}}',
+    bill_one: '{{count, number}} conta a pagar',
+    bill_other: '{{count, number}} contas a pagar',
+    expected_one: '{{count, number}} recebimento previsto',
+    expected_other: '{{count, number}} recebimentos previstos',
+    late_one: '{{count, number}} recebimento atrasado',
+    late_other: '{{count, number}} recebimentos atrasados',
+    adjustment_one: '{{count, number}} ajuste',
+    adjustment_other: '{{count, number}} ajustes',
+  },
+};

@@ -1,0 +1,36 @@
+import type * as en from '../en/home';
+
+export const home: typeof en.home = {
+  greeting: { morning: 'Bom dia', afternoon: 'Boa tarde', evening: 'Boa noite' },
+  settings: 'Configurações',
+  safeToSpend: 'Livre para Gastar',
+  overBy: 'Faltam {{amount}} depois de contas, impostos e reserva',
+  openingBalance: 'Seu saldo inicial',
+  ofBalance: 'de {{balance}}',
+  lasts: 'dura cerca de',
+  billsDue: 'Contas',
+  taxHeld: 'Imposto',
+  emergencyHeld: 'Emergência',
+  emergency: {
+    title: 'Reserva de emergência',
+    progress: '{{held}} de {{goal}}',
+    monthsToGo_one: 'Falta cerca de {{count, number}} mês',
+    monthsToGo_other: 'Faltam cerca de {{count, number}} meses',
+    monthsUnknown: 'Meses que faltam: —',
+    funded: 'Meta atingida',
+    noGoal: 'Guarde um pouco de cada recebimento para um mês fraco.',
+    setGoal: 'Definir meta',
+  },
+  latest: 'Recentes',
+  seeAll: 'Ver tudo',
+  empty: {
+    title: 'Lance seu primeiro recebimento',
+    message: 'Imposto e reserva saem primeiro, e o resto é seu.',
+    action: 'Lançar recebimento',
+  },
+  quiet: {
+    title: 'Nada nos últimos 90 dias',
+    message:
+      'Seus lançamentos antigos ainda contam em todos os números. Lance o que entrou desde então.',
+  },
+};

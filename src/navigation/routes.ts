@@ -8,7 +8,8 @@ export type TabRoutes = {
   Home: undefined;
   Calendar: { date: IsoDate } | undefined;
   Runway: undefined;
-  Activity: { segment: 'entries' | 'streams' | 'bills' } | undefined;
+  /** `streamId` presets the filter of Entries. */
+  Activity: { segment: 'entries' | 'streams' | 'bills'; streamId?: string } | undefined;
 };
 
 export interface EntryFormParams {

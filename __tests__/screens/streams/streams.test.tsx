@@ -154,3 +154,17 @@ test('the detail screen says so when a sync deletes its stream', async () => {
 
   expect(screen.getByText('This stream is gone')).toBeOnTheScreen();
 });
+
+test('"See all" on a stream lists only its payments in Entries', async () => {
+  await renderStreams(account => {
+    account.saveStream('Studio');
+    account.savePayment(500_00, { streamId: 'Studio' });
+    account.savePayment(70_00);
+  });
+  await pressControl(/Last paid/);
+
+  await pressControl('See all');
+
+  expect(screen.getByLabelText('Remove the filter Studio')).toBeOnTheScreen();
+  expect(screen.getByText('1 match')).toBeOnTheScreen();
+});

@@ -43,6 +43,11 @@ export function StreamDetailScreen({
       onPress={() => navigation.navigate('StreamForm', { streamId })}
     />
   );
+  const seeAllAction = {
+    label: t('home.seeAll'),
+    onPress: () =>
+      navigation.popTo('Tabs', { screen: 'Activity', params: { segment: 'entries', streamId } }),
+  };
 
   return (
     <ScrollScreen
@@ -58,7 +63,10 @@ export function StreamDetailScreen({
       <ExpectedPaymentsSection streamId={streamId} canAdd={access === 'writable'} />
       {lastPaymentDate && (
         <>
-          <SectionHeader title={t('streams.detail.latest')} />
+          <SectionHeader
+            title={t('streams.detail.latest')}
+            action={latestPayments.length > 0 ? seeAllAction : undefined}
+          />
           {latestPayments.length > 0 ? (
             <ListCard>
               {latestPayments.map(entry => (

@@ -40,6 +40,10 @@ service cloud.firestore {
       return value == null || isId(value);
     }
 
+    function isMonth(value) {
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])');
+    }
+
     function isDate(value) {
       return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
@@ -93,10 +97,11 @@ service cloud.firestore {
     }
 
     function isBill(data) {
-      return hasOnlyFields(data, ['name', 'amountMinor', 'dueDate', 'anchorDay', 'repeat', 'categoryId'])
+      return hasOnlyFields(data, ['name', 'amountMinor', 'dueDate', 'firstMonth', 'anchorDay', 'repeat', 'categoryId'])
         && isName(data.name)
         && isPositiveAmount(data.amountMinor)
         && isDate(data.dueDate)
+        && isMonth(data.firstMonth)
         && isIntBetween(data.anchorDay, 1, 31)
         && data.repeat in ['none', 'monthly']
         && isOptionalId(data.categoryId);
@@ -146,7 +151,7 @@ service cloud.firestore {
         && isReserveAmount(data.emergencyReservedMinor)
         && data.affectsBalance is bool
         && isOptionalId(data.billId)
-        && (data.billMonth == null || data.billMonth.matches('[0-9]{4}-(0[1-9]|1[0-2])'));
+        && (data.billMonth == null || isMonth(data.billMonth));
     }
 
     function hasValidFields(collection, data) {

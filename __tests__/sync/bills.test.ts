@@ -1,5 +1,6 @@
 import { payBill, unmarkBillPaid } from '../../src/modules/actions/billPayments';
 import { saveBill } from '../../src/modules/actions/bills';
+import { listOccurrences, listUnpaidOccurrences } from '../../src/modules/bills/occurrences';
 import type { Bill } from '../../src/modules/records/types';
 import { createTestAccount, syncInOrder, type TestDevice } from './createTestAccount';
 
@@ -73,4 +74,31 @@ test('paying on one device while renaming the bill on another keeps both', async
 
   [phone, tablet].forEach(expectPaidOnce);
   expect(phone.store.getLedger().bills).toMatchObject([{ name: 'Studio rent' }]);
+});
+
+async function moveOneOffWhilePaying() {
+  const { phone, tablet } = createTestAccount();
+  const repair = { ...RENT, repeat: 'none' } as const;
+  phone.commit(saveBill(phone.store.getLedger(), repair));
+  await syncInOrder(phone, tablet);
+  payRent(phone);
+  tablet.commit(saveBill(tablet.store.getLedger(), { ...repair, dueDate: '2026-04-05' }));
+  await syncInOrder(tablet, phone, tablet);
+  return { phone, tablet };
+}
+
+test('paying a one-off bill on one device while another moves it to April leaves it paid', async () => {
+  const { phone, tablet } = await moveOneOffWhilePaying();
+
+  for (const { store } of [phone, tablet]) {
+    expect(listUnpaidOccurrences(store.getLedger(), '2026-12-31')).toEqual([]);
+  }
+});
+
+test('a moved one-off bill is listed once, on its new date', async () => {
+  const { phone } = await moveOneOffWhilePaying();
+
+  expect(listOccurrences(phone.store.getLedger(), '2026-03-01', '2026-04-30')).toMatchObject([
+    { dueDate: '2026-04-05', expenses: [{ amountMinor: 20_000 }] },
+  ]);
 });

@@ -155,6 +155,14 @@ describe('editing a bill', () => {
     expect(listUnpaidDates()).toEqual(['2026-03-22', '2026-04-22', '2026-05-22']);
   });
 
+  it('keeps the payment of a moved one-off when it starts repeating', () => {
+    const { account, payMonth, listUnpaidDates } = createBillAccount('2026-03-20', 'none');
+    payMonth('2026-03');
+    account.saveBill('2026-04-02', 'none');
+    account.saveBill('2026-04-02', 'monthly');
+    expect(listUnpaidDates()).toEqual(['2026-05-02']);
+  });
+
   it('keeps a one-off unpaid when it moves to a month that was paid while it repeated', () => {
     const { account, payMonth, listUnpaidDates } = createBillAccount('2026-03-01', 'monthly');
     payMonth('2026-03');

@@ -55,11 +55,13 @@ export function sumUnpaid(bill: Bill, entries: PlainEntry[], endDate: string) {
   const unpaidDates = Array.from({ length: bill.repeat === 'monthly' ? 12 : 1 }, (_, index) => {
     const month = dayjs(bill.dueDate).add(index, 'month');
     return month.date(Math.min(bill.anchorDay, month.daysInMonth())).format('YYYY-MM-DD');
-  }).filter(
-    date =>
+  }).filter(date => {
+    const billMonth = bill.repeat === 'monthly' ? date.slice(0, 7) : bill.firstMonth;
+    return (
       date <= endDate &&
-      !entries.some(entry => entry.billId === bill.id && entry.billMonth === date.slice(0, 7)),
-  );
+      !entries.some(entry => entry.billId === bill.id && entry.billMonth === billMonth)
+    );
+  });
   return unpaidDates.length * bill.amountMinor;
 }
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { saveExpectedPayment } from '../../../src/modules/actions/records';
+import { setStreamArchived } from '../../../src/modules/actions/streams';
 import { openSegment } from '../../support/activityActions';
 import { createEnvironment, EMAIL, launchApp, renderApp } from '../../support/renderApp';
 import {
@@ -88,4 +89,19 @@ test('"It arrived" on two devices yields one payment', async () => {
   ]);
   await openSegment('Streams');
   expect(screen.queryByText('It arrived')).toBeNull();
+});
+
+test('"It arrived" keeps an archived stream and its tax rate', async () => {
+  const { listServerRecords } = await renderApp({
+    seed(account) {
+      seedLateInvoice(account);
+      account.commit(setStreamArchived(account.saveStream('Studio', { taxRateBps: 3_000 }), true));
+    },
+  });
+
+  await logArrival();
+
+  expect(listServerRecords('entries')).toMatchObject([
+    { streamId: 'Studio', taxReservedMinor: 150_00 },
+  ]);
 });

@@ -8,6 +8,7 @@ const SAMPLE_FIELDS = {
     name: 'Rent',
     amountMinor: 90_000,
     dueDate: '2026-03-31',
+    firstMonth: '2026-03',
     anchorDay: 31,
     repeat: 'monthly',
     categoryId: null,

@@ -8,10 +8,11 @@ import { getDayOfMonth } from '../../modules/dates/days';
 import { getMonth } from '../../modules/dates/months';
 import { createBillSchema, type BillDraft, type BillValues } from '../../modules/forms/billSchemas';
 import type { Bill } from '../../modules/records/types';
-import { useAccount } from '../account/useAccount';
+import { useLedger } from '../account/useAccount';
 import { useCommit } from '../account/useCommit';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { useToday } from '../app/useToday';
+import { followStoredValues } from '../forms/followStoredValues';
 import { useFormExit } from '../forms/useFormExit';
 import { useRecordId } from '../forms/useRecordId';
 import { useShowToast } from '../overlays/useShowToast';
@@ -29,34 +30,39 @@ interface BillFormState {
 
 export function useBillForm(billId: string | undefined): BillFormState {
   const { t } = useTranslation();
-  const { store } = useAccount();
+  const ledger = useLedger();
   const today = useToday();
   const commit = useCommit();
   const deleteBill = useDeleteBill();
   const showToast = useShowToast();
   const { currency, formatAmountInput } = useNumberFormatter();
   const id = useRecordId(billId);
-  const [stored] = useState(() => store.getLedger().bills.find(bill => bill.id === id));
-  const [defaultValues] = useState<BillValues>(() => ({
-    amount: stored ? formatAmountInput(stored.amountMinor) : '',
-    name: stored?.name ?? '',
-    dueDate: stored ? getNextDueDate(store.getLedger(), stored) : today,
-    repeat: stored?.repeat ?? 'none',
-    categoryId: stored?.categoryId ?? null,
-  }));
+  const current = ledger.bills.find(bill => bill.id === id);
+  const [stored] = useState(current);
+  const values: BillValues = {
+    amount: current ? formatAmountInput(current.amountMinor) : '',
+    name: current?.name ?? '',
+    dueDate: current ? getNextDueDate(ledger, current) : today,
+    repeat: current?.repeat ?? 'none',
+    categoryId: current?.categoryId ?? null,
+  };
   const schema = useMemo(() => createBillSchema(currency), [currency]);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: values,
+    ...followStoredValues(current && values),
+  });
   const closeForm = useFormExit(form.formState.isDirty);
   const [dueDate, repeat] = useWatch({ control: form.control, name: ['dueDate', 'repeat'] });
 
   function isOverdueAfterSave(): boolean {
-    const ledger = store.getLedger();
-    if (repeat === 'monthly')
-      return (
-        getNextDueDate(ledger, { id, dueDate, repeat, anchorDay: getDayOfMonth(dueDate) }) < today
-      );
+    const firstMonth = getMonth(dueDate);
+    if (repeat === 'monthly') {
+      const anchorDay = getDayOfMonth(dueDate);
+      return getNextDueDate(ledger, { id, dueDate, firstMonth, anchorDay, repeat }) < today;
+    }
     // A one-off bill keeps its paid state when its date moves.
-    const paymentMonth = getMonth(stored?.repeat === 'none' ? stored.dueDate : dueDate);
+    const paymentMonth = stored?.repeat === 'none' ? stored.firstMonth : firstMonth;
     return dueDate < today && !ledger.getBillPayments(id).has(paymentMonth);
   }
 
@@ -65,7 +71,7 @@ export function useBillForm(billId: string | undefined): BillFormState {
     form,
     isOverdue: isOverdueAfterSave(),
     saveAndClose: form.handleSubmit(draft => {
-      if (!commit(ledger => saveBill(ledger, { id, ...draft }))) return;
+      if (!commit(latest => saveBill(latest, { id, ...draft }))) return;
       showToast(t('bills.form.saved'));
       closeForm();
     }),

@@ -14,6 +14,7 @@ import { useCommit } from '../account/useCommit';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { useToday } from '../app/useToday';
 import { useAskAlreadyInBalance } from '../forms/useAskAlreadyInBalance';
+import { useDateRollover } from '../forms/useDateRollover';
 import { useFormExit } from '../forms/useFormExit';
 import { useShowToast } from '../overlays/useShowToast';
 
@@ -39,6 +40,11 @@ export function useBillPayment(occurrence: BillOccurrence): BillPaymentState {
     defaultValues: { amount: formatAmountInput(occurrence.amountMinor), date: today },
   });
   const closeForm = useFormExit(form.formState.isDirty);
+  useDateRollover({
+    isEnabled: !form.formState.isDirty,
+    getDate: () => form.getValues('date'),
+    resetDate: defaultValue => form.resetField('date', { defaultValue }),
+  });
 
   /** The save can fail, and a picked expense can have been deleted by a sync. */
   function closeIfPaid(): void {

@@ -9,6 +9,7 @@ import { createCategorySchema, type CategoryValues } from '../../modules/forms/c
 import type { Category, FieldsOf } from '../../modules/records/types';
 import { useAccountState } from '../account/useAccount';
 import { useCommit } from '../account/useCommit';
+import { followStoredValues } from '../forms/followStoredValues';
 import { useFormExit } from '../forms/useFormExit';
 import { useRecordId } from '../forms/useRecordId';
 import { useDeleteCategory } from './useDeleteCategory';
@@ -28,7 +29,13 @@ export function useCategoryForm(categoryId: string | undefined): CategoryFormSta
   const { t } = useTranslation();
   const categories = useAccountState(({ ledger }) => ledger.categories);
   const id = useRecordId(categoryId);
-  const [stored] = useState(() => categories.find(category => category.id === id));
+  const current = categories.find(category => category.id === id);
+  const [stored] = useState(current);
+  const storedValues = current && {
+    name: getCategoryName(current, t),
+    icon: current.icon,
+    color: current.color,
+  };
 
   const schema = useMemo(() => {
     const defaultId = DEFAULT_CATEGORIES.find(category => category.id === id)?.id;
@@ -44,9 +51,8 @@ export function useCategoryForm(categoryId: string | undefined): CategoryFormSta
   }, [categories, id, stored, t]);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: stored
-      ? { name: getCategoryName(stored, t), icon: stored.icon, color: stored.color }
-      : NEW_VALUES,
+    defaultValues: storedValues ?? NEW_VALUES,
+    ...followStoredValues(storedValues),
   });
   const commit = useCommit();
   const deleteCategory = useDeleteCategory();

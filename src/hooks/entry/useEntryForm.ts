@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { saveEntry } from '../../modules/actions/entries';
+import { omitMetadata } from '../../modules/actions/records';
 import {
   createEntrySchema,
   type EntryDraft,
@@ -14,8 +15,11 @@ import { useCommit } from '../account/useCommit';
 import { usePlanLimits, useTaxContext } from '../account/usePlan';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { usePreferencesStore } from '../app/usePreferences';
+import { followStoredValues } from '../forms/followStoredValues';
 import { useAskAlreadyInBalance } from '../forms/useAskAlreadyInBalance';
+import { useDateRollover } from '../forms/useDateRollover';
 import { useFormExit } from '../forms/useFormExit';
+import { useRestoreDeleted } from '../forms/useRestoreDeleted';
 import { useShowToast } from '../overlays/useShowToast';
 import { useDeleteEntry } from './useDeleteEntry';
 import { useInitialEntry } from './useInitialEntry';
@@ -36,23 +40,38 @@ export function useEntryForm(
   onAddAnother: (presets: EntryFormParams) => void,
 ): EntryFormState {
   const { t } = useTranslation();
-  const { id, stored, defaultValues } = useInitialEntry(params);
+  const { id, stored, defaultValues, storedValues } = useInitialEntry(params);
   const { currency, formatMoney } = useNumberFormatter();
   const schema = useMemo(() => createEntrySchema(currency), [currency]);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+    ...followStoredValues(storedValues),
+  });
   const preferences = usePreferencesStore();
   const limits = usePlanLimits();
   const taxContext = useTaxContext();
   const askAlreadyInBalance = useAskAlreadyInBalance();
+  const restoreDeleted = useRestoreDeleted();
   const commit = useCommit();
   const deleteEntry = useDeleteEntry();
   const showToast = useShowToast();
 
   // Switching the type of an empty form is not input worth asking about.
   const changedFields = Object.keys(form.formState.dirtyFields);
-  const closeForm = useFormExit(changedFields.some(name => stored || name !== 'type'));
+  const hasInput = changedFields.some(name => stored || name !== 'type');
+  const closeForm = useFormExit(hasInput);
+  useDateRollover({
+    isEnabled: !stored && !hasInput,
+    getDate: () => form.getValues('date'),
+    resetDate: defaultValue => form.resetField('date', { defaultValue }),
+  });
 
   async function saveDraft(draft: EntryDraft): Promise<boolean> {
+    if (stored && !storedValues) {
+      const fields = omitMetadata(stored);
+      if (!(await restoreDeleted({ collection: 'entries', id, fields }))) return false;
+    }
     const answer = await askAlreadyInBalance(draft.date, stored);
     if (!answer || !commit(ledger => saveEntry(ledger, { id, ...draft, ...answer }, taxContext)))
       return false;

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { EntryValues } from '../../modules/forms/entrySchema';
 import { getArrivalEntryId } from '../../modules/ledger/expectedPayments';
+import { findStream } from '../../modules/ledger/lookups';
 import type { Entry } from '../../modules/records/types';
 import type { EntryFormParams } from '../../navigation/routes';
-import { useAccount } from '../account/useAccount';
+import { useAccount, useAccountState } from '../account/useAccount';
 import { usePlanLimits } from '../account/usePlan';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { usePreferencesStore } from '../app/usePreferences';
@@ -15,6 +16,8 @@ interface InitialEntry {
   /** The entry being edited, as it was when the form opened. */
   stored: Entry | undefined;
   defaultValues: EntryValues;
+  /** The edited entry's current values; undefined for a new or deleted entry. */
+  storedValues: EntryValues | undefined;
 }
 
 /** What the entry form starts from: a stored entry, an expected payment, or the route's presets. */
@@ -52,20 +55,22 @@ export function useInitialEntry(params: EntryFormParams): InitialEntry {
   }
 
   function getNewValues(): EntryValues {
-    const { expectedPayments, streams } = store.getLedger();
-    const expected = expectedPayments.find(payment => payment.id === params.expectedPaymentId);
-    const presetStreamId = expected
-      ? expected.streamId
-      : (params.streamId ?? preferences.getState().lastStreamId);
+    const ledger = store.getLedger();
+    const expected = ledger.expectedPayments.find(
+      payment => payment.id === params.expectedPaymentId,
+    );
+    const presetStreamId = params.streamId ?? preferences.getState().lastStreamId;
+    // Money already owed keeps its stream, and so its tax rate, even if that is archived or read-only.
+    const stream = expected
+      ? findStream(ledger, expected.streamId)
+      : limits.listWritableStreams(ledger.streams).find(writable => writable.id === presetStreamId);
     return {
       type: expected ? 'payment' : (params.type ?? 'expense'),
       amount: expected ? formatAmountInput(expected.amountMinor) : '',
       hours: '',
       date: params.date && params.date < today ? params.date : today,
       note: expected?.note ?? '',
-      streamId:
-        limits.listWritableStreams(streams).find(stream => stream.id === presetStreamId)?.id ??
-        null,
+      streamId: stream?.id ?? null,
       categoryId: null,
       isTaxExempt: false,
     };
@@ -75,5 +80,6 @@ export function useInitialEntry(params: EntryFormParams): InitialEntry {
     const stored = store.getLedger().getEntry(id);
     return { id, stored, defaultValues: stored ? getStoredValues(stored) : getNewValues() };
   });
-  return initialEntry;
+  const current = useAccountState(({ ledger }) => initialEntry.stored && ledger.getEntry(id));
+  return { ...initialEntry, storedValues: current && getStoredValues(current) };
 }

@@ -9,10 +9,11 @@ import {
   type ExpectedPaymentValues,
 } from '../../modules/forms/expectedPaymentSchema';
 import type { StackRoutes } from '../../navigation/routes';
-import { useAccount } from '../account/useAccount';
+import { useAccountState } from '../account/useAccount';
 import { useCommit } from '../account/useCommit';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { useToday } from '../app/useToday';
+import { followStoredValues } from '../forms/followStoredValues';
 import { useFormExit } from '../forms/useFormExit';
 import { useRecordId } from '../forms/useRecordId';
 import { useShowToast } from '../overlays/useShowToast';
@@ -29,26 +30,28 @@ export function useExpectedPaymentForm(
   params: StackRoutes['ExpectedPaymentForm'],
 ): ExpectedPaymentFormState {
   const { t } = useTranslation();
-  const { store } = useAccount();
   const today = useToday();
   const commit = useCommit();
   const deletePayment = useDeleteExpectedPayment();
   const showToast = useShowToast();
   const { currency, formatAmountInput } = useNumberFormatter();
   const id = useRecordId(params.expectedPaymentId);
-  const [stored] = useState(() =>
-    store.getLedger().expectedPayments.find(payment => payment.id === id),
+  const current = useAccountState(({ ledger }) =>
+    ledger.expectedPayments.find(payment => payment.id === id),
   );
-  const { streamId = null, date = today } = stored ?? params;
+  const [stored] = useState(current);
+  const storedValues = current && {
+    amount: formatAmountInput(current.amountMinor),
+    streamId: current.streamId,
+    date: current.date,
+    note: current.note,
+  };
+  const { streamId = null, date = today } = params;
   const schema = useMemo(() => createExpectedPaymentSchema(currency), [currency]);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      amount: stored ? formatAmountInput(stored.amountMinor) : '',
-      streamId,
-      date,
-      note: stored?.note ?? '',
-    },
+    defaultValues: storedValues ?? { amount: '', streamId, date, note: '' },
+    ...followStoredValues(storedValues),
   });
   const closeForm = useFormExit(form.formState.isDirty);
 

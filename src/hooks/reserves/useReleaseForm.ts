@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { omitMetadata } from '../../modules/actions/records';
 import { saveRelease } from '../../modules/actions/releases';
 import { createAmountSchema } from '../../modules/forms/fieldSchemas';
 import {
@@ -18,9 +19,12 @@ import { useCommit } from '../account/useCommit';
 import { usePlanLimits } from '../account/usePlan';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { useToday } from '../app/useToday';
+import { followStoredValues } from '../forms/followStoredValues';
 import { useAskAlreadyInBalance } from '../forms/useAskAlreadyInBalance';
+import { useDateRollover } from '../forms/useDateRollover';
 import { useFormExit } from '../forms/useFormExit';
 import { useRecordId } from '../forms/useRecordId';
+import { useRestoreDeleted } from '../forms/useRestoreDeleted';
 import { useShowToast } from '../overlays/useShowToast';
 import { useDeleteRelease } from './useDeleteRelease';
 
@@ -43,19 +47,30 @@ export function useReleaseForm({ kind, releaseId }: StackRoutes['ReleaseForm']):
   const limits = usePlanLimits();
   const { currency, formatMoney, formatAmountInput } = useNumberFormatter();
   const id = useRecordId(releaseId);
-  const [stored] = useState(() => ledger.releases.find(release => release.id === id));
+  const current = ledger.releases.find(release => release.id === id);
+  const [stored] = useState(current);
+  const storedValues = current && {
+    amount: formatAmountInput(current.amountMinor),
+    date: current.date,
+    note: current.note,
+  };
   const form = useForm({
     resolver: zodResolver(createReleaseSchema(currency)),
-    defaultValues: stored
-      ? { amount: formatAmountInput(stored.amountMinor), date: stored.date, note: stored.note }
-      : { amount: '', date: today, note: '' },
+    defaultValues: storedValues ?? { amount: '', date: today, note: '' },
+    ...followStoredValues(storedValues),
   });
   const [amount, date] = useWatch({ control: form.control, name: ['amount', 'date'] });
   const askAlreadyInBalance = useAskAlreadyInBalance();
+  const restoreDeleted = useRestoreDeleted();
   const commit = useCommit();
   const deleteRelease = useDeleteRelease();
   const showToast = useShowToast();
   const closeForm = useFormExit(form.formState.isDirty);
+  useDateRollover({
+    isEnabled: !stored && !form.formState.isDirty,
+    getDate: () => date,
+    resetDate: defaultValue => form.resetField('date', { defaultValue }),
+  });
 
   const heldMinor = useMemo(
     () => calculateHeld(omitRelease(ledger, id), kind).result,
@@ -73,6 +88,10 @@ export function useReleaseForm({ kind, releaseId }: StackRoutes['ReleaseForm']):
     heldMinor,
     preview,
     saveAndClose: form.handleSubmit(async draft => {
+      if (stored && !current) {
+        const fields = omitMetadata(stored);
+        if (!(await restoreDeleted({ collection: 'releases', id, fields }))) return;
+      }
       const answer = await askAlreadyInBalance(draft.date, stored);
       if (!answer || !commit(latest => saveRelease(latest, { id, kind, ...draft, ...answer })))
         return;

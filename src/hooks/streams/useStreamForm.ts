@@ -14,6 +14,7 @@ import { useAccount, useAccountState } from '../account/useAccount';
 import { useCommit } from '../account/useCommit';
 import { usePlanLimits } from '../account/usePlan';
 import { useNumberFormatter } from '../app/useNumberFormatter';
+import { followStoredValues } from '../forms/followStoredValues';
 import { useFormExit } from '../forms/useFormExit';
 import { useRecordId } from '../forms/useRecordId';
 
@@ -31,18 +32,21 @@ export function useStreamForm(streamId: string | undefined): StreamFormState {
   const commit = useCommit();
   const { currency, formatAmountInput, formatHundredths } = useNumberFormatter();
   const id = useRecordId(streamId);
-  const [stored] = useState(() => findStream(store.getLedger(), id));
   const streams = useAccountState(({ ledger }) => ledger.streams);
+  const current = streams.find(stream => stream.id === id);
+  const [isNew] = useState(!current);
   const schema = useMemo(() => createStreamSchema(currency, streams, id), [currency, streams, id]);
-  const { hourlyRateMinor = null, taxRateBps = null } = stored ?? {};
+  const { hourlyRateMinor = null, taxRateBps = null } = current ?? {};
+  const values: StreamValues = {
+    name: current?.name ?? '',
+    icon: current?.icon ?? STREAM_ICONS[0],
+    hourlyRate: hourlyRateMinor === null ? '' : formatAmountInput(hourlyRateMinor),
+    taxRate: taxRateBps === null ? '' : formatHundredths(taxRateBps),
+  };
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      name: stored?.name ?? '',
-      icon: stored?.icon ?? STREAM_ICONS[0],
-      hourlyRate: hourlyRateMinor === null ? '' : formatAmountInput(hourlyRateMinor),
-      taxRate: taxRateBps === null ? '' : formatHundredths(taxRateBps),
-    },
+    defaultValues: values,
+    ...followStoredValues(current && values),
   });
   const closeForm = useFormExit(form.formState.isDirty);
 
@@ -55,7 +59,7 @@ export function useStreamForm(streamId: string | undefined): StreamFormState {
   }
 
   return {
-    isNew: !stored,
+    isNew,
     form,
     saveAndClose: form.handleSubmit(draft => {
       if (!isWithinLimit()) navigation.navigate('Paywall', { reason: 'streams' });

@@ -39,6 +39,11 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  restoreDialog: {
+    title: 'Deleted on another device',
+    message: 'This was deleted while you had it open. Saving brings it back.',
+    confirm: 'Save and bring it back',
+  },
   saveFailure: {
     title: 'That was not saved',
     message:

@@ -7,13 +7,16 @@ import { writeBillLink } from './billPayments';
 import type { RecordInput } from './records';
 
 /** When editing, `dueDate` starts as `getNextDueDate`, not as the stored first due date. */
-export type BillInput = Omit<RecordInput<'bills'>, 'anchorDay'>;
+export type BillInput = Omit<RecordInput<'bills'>, 'firstMonth' | 'anchorDay'>;
 
 function resolveSchedule(
   ledger: Ledger,
   { id, dueDate, repeat }: BillInput,
   stored: Bill | undefined,
-): Pick<Bill, 'dueDate' | 'anchorDay'> {
+): Pick<Bill, 'dueDate' | 'firstMonth' | 'anchorDay'> {
+  if (repeat === 'none' && stored?.repeat === 'none')
+    return { dueDate, firstMonth: stored.firstMonth, anchorDay: getDayOfMonth(dueDate) };
+
   let firstMonth = getMonth(dueDate);
   // February 28 is also the date of a bill anchored on day 31, which must keep its anchor.
   const isAnchorKept =
@@ -21,25 +24,22 @@ function resolveSchedule(
   const anchorDay = isAnchorKept ? stored.anchorDay : getDayOfMonth(dueDate);
 
   // The paid months just before `dueDate` stay in the schedule, so unmarking one makes it due again.
-  const payments = ledger.getBillPayments(id);
-  while (repeat === 'monthly' && payments.has(addMonths(firstMonth, -1))) {
+  const paidMonths = Array.from(ledger.getBillPayments(id).keys(), month =>
+    month === stored?.firstMonth ? getMonth(stored.dueDate) : month,
+  );
+  while (repeat === 'monthly' && paidMonths.includes(addMonths(firstMonth, -1))) {
     firstMonth = addMonths(firstMonth, -1);
   }
-  return { dueDate: getDateInMonth(firstMonth, anchorDay), anchorDay };
+  return { dueDate: getDateInMonth(firstMonth, anchorDay), firstMonth, anchorDay };
 }
 
-/** Payments are keyed by month, so a one-off bill's paid or unpaid state must move with its date. */
-function moveOneOffPayments(ledger: Ledger, stored: Bill, input: BillInput): RecordWrite[] {
-  const [storedMonth, billMonth] = [getMonth(stored.dueDate), getMonth(input.dueDate)];
-  if (stored.repeat !== 'none' || input.repeat !== 'none' || storedMonth === billMonth) return [];
-  return [
-    ...getOccurrence(ledger, stored, billMonth).expenses.map(expense =>
-      writeBillLink(expense, null),
-    ),
-    ...getOccurrence(ledger, stored, storedMonth).expenses.map(expense =>
-      writeBillLink(expense, { billId: stored.id, billMonth }),
-    ),
-  ];
+/** A one-off bill that moved to another month and now starts repeating takes its payment to that month. */
+function relinkOneOffPayments(ledger: Ledger, stored: Bill, { repeat }: BillInput): RecordWrite[] {
+  const billMonth = getMonth(stored.dueDate);
+  if (repeat === 'none' || stored.firstMonth === billMonth) return [];
+  return getOccurrence(ledger, stored, stored.firstMonth).expenses.map(expense =>
+    writeBillLink(expense, { billId: stored.id, billMonth }),
+  );
 }
 
 /** Moving a monthly bill's `dueDate` forward skips the unpaid months before it. */
@@ -48,6 +48,6 @@ export function saveBill(ledger: Ledger, input: BillInput): RecordWrite[] {
   const stored = ledger.bills.find(bill => bill.id === id);
   return [
     { collection: 'bills', id, fields: { ...fields, ...resolveSchedule(ledger, input, stored) } },
-    ...(stored ? moveOneOffPayments(ledger, stored, input) : []),
+    ...(stored ? relinkOneOffPayments(ledger, stored, input) : []),
   ];
 }

@@ -34,8 +34,8 @@ function listNextOccurrence(ledger: Ledger, bill: Bill, date: IsoDate): BillOccu
     dueDate > date && !payments.has(month);
   const isRecurring = bill.repeat === 'monthly';
 
-  const searchStart = isRecurring && bill.dueDate < date ? date : bill.dueDate;
-  let occurrence = createUnpaidOccurrence(bill, getMonth(searchStart));
+  const startMonth = isRecurring && bill.dueDate < date ? getMonth(date) : bill.firstMonth;
+  let occurrence = createUnpaidOccurrence(bill, startMonth);
   while (isRecurring && !isPending(occurrence)) {
     occurrence = createUnpaidOccurrence(bill, addMonths(occurrence.month, 1));
   }

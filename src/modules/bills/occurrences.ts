@@ -22,10 +22,10 @@ export interface BillOccurrence {
   expenses: readonly Entry[];
 }
 
-type BillSchedule = Pick<Bill, 'id' | 'dueDate' | 'anchorDay' | 'repeat'>;
+type BillSchedule = Pick<Bill, 'id' | 'dueDate' | 'firstMonth' | 'anchorDay' | 'repeat'>;
 
 function getDueDate(bill: BillSchedule, month: IsoMonth): IsoDate {
-  return month === getMonth(bill.dueDate) ? bill.dueDate : getDateInMonth(month, bill.anchorDay);
+  return month === bill.firstMonth ? bill.dueDate : getDateInMonth(month, bill.anchorDay);
 }
 
 export function createUnpaidOccurrence(bill: Bill, month: IsoMonth): BillOccurrence {
@@ -48,8 +48,7 @@ export function compareOccurrences(first: BillOccurrence, second: BillOccurrence
 /** Every unpaid occurrence due on or before `endDate`, overdue ones included, earliest first. */
 export function listUnpaidOccurrences(ledger: Ledger, endDate: IsoDate): BillOccurrence[] {
   const endMonth = getMonth(endDate);
-  const countMonths = (bill: Bill): number =>
-    countMonthsBetween(getMonth(bill.dueDate), endMonth) + 1;
+  const countMonths = (bill: Bill): number => countMonthsBetween(bill.firstMonth, endMonth) + 1;
   const dueBills = ledger.bills.filter(({ dueDate }) => dueDate <= endDate);
   const monthlyBills = dueBills.filter(({ repeat }) => repeat === 'monthly');
   // One list serves all bills: building month strings per bill would dominate the cost.
@@ -59,7 +58,7 @@ export function listUnpaidOccurrences(ledger: Ledger, endDate: IsoDate): BillOcc
     .flatMap(bill => {
       const payments = ledger.getBillPayments(bill.id);
       const billMonths =
-        bill.repeat === 'monthly' ? months.slice(-countMonths(bill)) : [getMonth(bill.dueDate)];
+        bill.repeat === 'monthly' ? months.slice(-countMonths(bill)) : [bill.firstMonth];
       return billMonths
         .filter(month => !payments.has(month))
         .map(month => createUnpaidOccurrence(bill, month));
@@ -78,13 +77,16 @@ export function listOccurrences(
   const months = listMonths(endMonth, countMonthsBetween(getMonth(startDate), endMonth) + 1);
   return ledger.bills
     .flatMap(bill => {
-      const firstMonth = getMonth(bill.dueDate);
+      const { firstMonth, repeat } = bill;
       const payments = ledger.getBillPayments(bill.id);
-      const isScheduled = (month: IsoMonth): boolean =>
-        bill.repeat === 'monthly' ? month >= firstMonth : month === firstMonth;
-      return months
-        .filter(month => isScheduled(month) || payments.has(month))
-        .map(month => getOccurrence(ledger, bill, month));
+      const isRepeated = (month: IsoMonth): boolean => repeat === 'monthly' && month > firstMonth;
+      const otherMonths = months.filter(
+        month => month !== firstMonth && (isRepeated(month) || payments.has(month)),
+      );
+      const hasFirstOccurrence = bill.dueDate >= startDate && bill.dueDate <= endDate;
+      return (hasFirstOccurrence ? [firstMonth, ...otherMonths] : otherMonths).map(month =>
+        getOccurrence(ledger, bill, month),
+      );
     })
     .filter(({ dueDate }) => dueDate >= startDate && dueDate <= endDate)
     .sort(compareOccurrences);
@@ -96,7 +98,7 @@ export function listOccurrences(
  */
 export function getNextDueDate(ledger: Ledger, bill: BillSchedule): IsoDate {
   const payments = ledger.getBillPayments(bill.id);
-  let month = getMonth(bill.dueDate);
+  let month = bill.firstMonth;
   while (bill.repeat === 'monthly' && payments.has(month)) month = addMonths(month, 1);
   return getDueDate(bill, month);
 }

@@ -77,6 +77,11 @@ const billSchema = z.object({
   amountMinor: positiveAmountSchema,
   /** The first occurrence. Later occurrences of a monthly bill are derived. */
   dueDate: dateSchema,
+  /**
+   * The `billMonth` that pays the first occurrence. A one-off bill keeps it when `dueDate` moves, so
+   * a payment made on another device in the meantime still matches.
+   */
+  firstMonth: monthSchema,
   /** The day of the month of later occurrences, clamped to each month's length. */
   anchorDay: z.int().min(1).max(31),
   repeat: z.enum(['none', 'monthly']),

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   DialogContext,
@@ -11,8 +11,7 @@ import { Button } from '../primitives/Button';
 import { Dialog } from '../primitives/Dialog';
 
 interface OpenDialog extends DialogRequest<unknown> {
-  /** `choiceIndex` is null for a dismissal. */
-  settle(choiceIndex: number | null): void;
+  resolve(value: unknown): void;
 }
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
@@ -21,30 +20,30 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
 
   const showDialog: ShowDialog = useCallback(request => {
     Keyboard.dismiss();
-    return new Promise(resolve => {
-      setDialog({
-        ...request,
-        settle(choiceIndex) {
-          setDialog(null);
-          resolve(choiceIndex === null ? null : (request.choices[choiceIndex]?.value ?? null));
-        },
-      });
-    });
+    return new Promise(resolve => setDialog({ ...request, resolve }));
   }, []);
+
+  // A dialog that is closed without a choice, or replaced by another, resolves to null.
+  useEffect(() => () => dialog?.resolve(null), [dialog]);
+
+  function selectChoice(value: unknown): void {
+    dialog?.resolve(value);
+    setDialog(null);
+  }
 
   return (
     <DialogContext value={showDialog}>
       {children}
       {dialog && (
-        <Dialog title={dialog.title} onDismiss={() => dialog.settle(null)}>
+        <Dialog title={dialog.title} onDismiss={() => setDialog(null)}>
           <AppText color="foregroundSecondary">{dialog.message}</AppText>
           <View style={tw`mt-3 gap-2`}>
-            {dialog.choices.map(({ label, variant }, index) => (
+            {dialog.choices.map(({ value, label, variant }) => (
               <Button
                 key={label}
                 label={label}
                 variant={variant}
-                onPress={() => dialog.settle(index)}
+                onPress={() => selectChoice(value)}
               />
             ))}
           </View>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useOverlayDismissal } from '../../hooks/overlays/useOverlayDismissal';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
+import { FadeInView } from './FadeInView';
+import { Overlay } from './Overlay';
 
 interface DialogProps {
   title: string;
@@ -15,18 +15,10 @@ interface DialogProps {
 /** A modal card that is open while it is mounted. */
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
   const { tw } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  useOverlayDismissal(onDismiss);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onDismiss}
-    >
-      <View style={tw`flex-1 items-center justify-center px-5 py-16`}>
+    <Overlay label={title} onDismiss={onDismiss}>
+      <FadeInView style={tw`flex-1 items-center justify-center px-5 py-16`}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -34,7 +26,6 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           style={tw`absolute inset-0 bg-scrim/60`}
         />
         <View
-          onAccessibilityEscape={onDismiss}
           style={tw`w-full max-w-96 shrink rounded-sheet border border-outline bg-cardBackground`}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`gap-2 p-5`}>
@@ -44,7 +35,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
             {children}
           </ScrollView>
         </View>
-      </View>
-    </Modal>
+      </FadeInView>
+    </Overlay>
   );
 }

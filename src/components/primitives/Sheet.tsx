@@ -6,13 +6,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlayDismissal } from '../../hooks/overlays/useOverlayDismissal';
 import { MOTION_DURATION_MS, useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -30,7 +29,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** A bottom sheet that is open while it is mounted. The modal around it traps screen-reader focus. */
+/** A bottom sheet that is open while it is mounted. */
 export function Sheet({ title, onDismiss, onBack, children }: SheetProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
@@ -38,48 +37,41 @@ export function Sheet({ title, onDismiss, onBack, children }: SheetProps): React
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
-  useOverlayDismissal(onDismiss);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onBack ?? (() => sheetRef.current?.close())}
+    <Overlay
+      label={title}
+      onDismiss={onDismiss}
+      onBack={onBack ?? (() => sheetRef.current?.close())}
     >
-      <GestureHandlerRootView style={tw`flex-1`}>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          animationConfigs={animationConfigs}
-          maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
-          backdropComponent={Backdrop}
-          backgroundComponent={null}
-          handleComponent={null}
-          style={tw`overflow-hidden rounded-t-sheet bg-controlBackground`}
-          onClose={onDismiss}
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        animationConfigs={animationConfigs}
+        maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={null}
+        style={tw`overflow-hidden rounded-t-sheet bg-controlBackground`}
+        onClose={onDismiss}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[tw`gap-2 px-5 pt-2.5`, { paddingBottom: insets.bottom + 20 }]}
         >
-          <BottomSheetScrollView
-            contentContainerStyle={[tw`gap-2 px-5 pt-2.5`, { paddingBottom: insets.bottom + 20 }]}
-          >
-            <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />
-            <View style={tw`flex-row items-center gap-3`}>
-              {onBack && (
-                <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-              )}
-              <AppText role="heading" variant="title" style={tw`flex-1`}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-            </View>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
-    </Modal>
+          <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />
+          <View style={tw`flex-row items-center gap-3`}>
+            {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+            <AppText role="heading" variant="title" style={tw`flex-1`}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
   );
 }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { EntryFormParams } from '../../navigation/routes';
 import { useServices } from '../app/useServices';
-import { dismissOverlays } from '../overlays/useOverlayDismissal';
+import { dismissOverlays } from '../overlays/useOverlayQueue';
 
 /** Opens the entry form for a quick action. It is pushed, so an open form keeps its input. */
 export function useQuickActionNavigation(): void {

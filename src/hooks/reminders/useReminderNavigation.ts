@@ -12,7 +12,7 @@ import { parseReminderId, type ReminderSubject } from '../../modules/reminders/r
 import type { StackRoutes } from '../../navigation/routes';
 import { useAccount } from '../account/useAccount';
 import { useServices } from '../app/useServices';
-import { dismissOverlays } from '../overlays/useOverlayDismissal';
+import { dismissOverlays } from '../overlays/useOverlayQueue';
 
 /** Returning to the tabs closes the screens above them; a form with unsaved input asks first. */
 function createTabAction(params: StackRoutes['Tabs']): NavigationAction {

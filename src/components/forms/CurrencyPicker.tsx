@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/app/useIsKeyboardVisible';
 import { useServices } from '../../hooks/app/useServices';
 import { getCurrencyName } from '../../i18n/currencyNames';
 import { searchCurrencies } from '../../modules/money/currencies';
@@ -21,6 +22,7 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
   const { tw } = useTheme();
   const { t, i18n } = useTranslation();
   const { locale } = useServices();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');
   const [preferredCodes] = useState(() => [...new Set([value, ...locale.currencies])]);
 
@@ -39,10 +41,12 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
         />
       )}
       keyboardShouldPersistTaps="handled"
+      // On Android a clipped search field would lose focus when the keyboard shortens the list.
+      removeClippedSubviews={false}
       contentContainerStyle={tw`gap-2 px-5 pb-3`}
       ListHeaderComponent={
         <View style={tw`gap-3 pb-1`}>
-          {query ? null : header}
+          {query || isKeyboardVisible ? null : header}
           <SearchField
             label={t('moneyFields.searchCurrencies')}
             value={query}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/app/useKeyboardHeight';
 import { useTheme } from '../../theme/theme';
 import { Background } from './Background';
 
@@ -11,15 +12,18 @@ import { Background } from './Background';
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <View style={tw`flex-1 bg-screenBackground`}>
       <Background />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[tw`w-full max-w-xl flex-1 self-center`, { paddingTop: insets.top + 8 }]}
+      <View
+        style={[
+          tw`w-full max-w-xl flex-1 self-center`,
+          { paddingTop: insets.top + 8, paddingBottom: keyboardHeight },
+        ]}
       >
         {children}
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useTheme } from '../../theme/theme';
 import { Screen } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 import { useBottomPadding } from './useBottomPadding';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -23,10 +24,12 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const { tw } = useTheme();
   const bottomPadding = useBottomPadding();
+  const focusedInputScroll = useFocusedInputScroll();
   return (
     <Screen>
       {header}
       <ScrollView
+        {...focusedInputScroll}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}

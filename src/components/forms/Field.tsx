@@ -15,7 +15,7 @@ interface FieldProps {
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`gap-2`}>
+    <View style={tw.style('gap-2', Boolean(label) && 'mt-1')}>
       {label ? (
         <AppText variant="overline" color="foregroundMuted">
           {label}

@@ -29,13 +29,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && (
         <View
           style={[
-            tw`absolute inset-x-5 items-center`,
-            { top: insets.top + 8, pointerEvents: 'none' },
+            tw`absolute inset-x-4 items-center`,
+            { top: insets.top + 4, pointerEvents: 'none' },
           ]}
         >
           <View
             role="status"
-            style={tw`min-h-12 max-w-full flex-row items-center gap-2 rounded-sheet bg-foreground px-4 py-2.5`}
+            style={tw`min-h-14 w-full max-w-xl flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-2.5`}
           >
             <Icon name="checkmark-circle" color="screenBackground" />
             <AppText variant="label" color="screenBackground" style={tw`shrink`}>

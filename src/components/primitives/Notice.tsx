@@ -20,6 +20,9 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** A longer message takes the whole width, with its action below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 70;
+
 /** An inline message. An error is announced to screen readers. */
 export function Notice({
   message,
@@ -38,7 +41,7 @@ export function Notice({
           role={tone === 'error' ? 'alert' : undefined}
           variant="detail"
           color="foregroundSecondary"
-          style={tw`shrink grow basis-36`}
+          style={tw`shrink grow ${message.length > MAX_INLINE_MESSAGE_LENGTH ? 'w-full' : 'basis-36'}`}
         >
           {message}
         </AppText>

@@ -12,6 +12,9 @@ interface TermFormatter {
   formatCaption(term: Term): string;
 }
 
+/** A caption stays short: the term's own breakdown counts the other kinds of record. */
+const MAX_SOURCE_KIND_COUNT = 2;
+
 export function useTermFormatter(): TermFormatter {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useNumberFormatter();
@@ -50,11 +53,13 @@ export function useTermFormatter(): TermFormatter {
       const quantity = formatQuantity(value, unit);
       if (operator === 'multiply') return `× ${quantity}`;
       if (operator === 'divide') return `÷ ${quantity}`;
+      if (value === 0) return quantity;
       if (operator === 'subtract') return value < 0 ? `− (${quantity})` : `−${quantity}`;
       return isFirst || value < 0 ? quantity : `+${quantity}`;
     },
     formatCaption({ rateBps, sources = [], period }) {
       const sourceText = sources
+        .slice(0, MAX_SOURCE_KIND_COUNT)
         .map(({ kind, count }) => t(`breakdown.sources.${kind}`, { count }))
         .join(', ');
       const rateText = rateBps === undefined ? '' : formatPercent(rateBps);

@@ -1,6 +1,6 @@
 export const csvExport = {
   title: 'Export your history',
-  subtitle: 'Everything, as a CSV file for a spreadsheet',
+  subtitle: 'Everything, as a spreadsheet (CSV)',
   preparing: 'Preparing your file',
   failure: {
     title: 'The export did not finish',

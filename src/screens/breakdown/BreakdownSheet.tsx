@@ -31,6 +31,7 @@ export function BreakdownSheet({
   const { id, terms, result, unit, rounding } = breakdown;
   const title = t(`breakdown.figures.${id}.title`);
   const resultText = formatQuantity(result, unit);
+  const hasNestedTerms = terms.some(term => term.breakdown);
   const resultColor = result !== null && result < 0 ? 'negative' : 'positive';
 
   return (
@@ -51,6 +52,8 @@ export function BreakdownSheet({
                 title={term.name ?? t(`breakdown.terms.${term.id}`)}
                 subtitle={formatCaption(term)}
                 value={formatOperand(term, index === 0)}
+                // The spacer stands in for a chevron, so that the values form one column.
+                accessory={hasNestedTerms && !nested && <View style={tw`w-4`} />}
                 hasChevron={nested !== undefined}
                 onPress={nested && (() => onOpenTerm(nested))}
               />

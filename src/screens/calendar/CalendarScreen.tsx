@@ -42,7 +42,7 @@ export function CalendarScreen({
       header={<CalendarHeader month={month} onMoveMonth={moveMonth} onShowToday={showToday} />}
       refreshControl={<SyncRefreshControl />}
     >
-      <Card style={tw`overflow-hidden px-1.5 py-3`}>
+      <Card style={tw`overflow-hidden px-1 py-3`}>
         <SwipeablePage onSwipe={moveMonth}>
           <MonthGrid
             month={month}

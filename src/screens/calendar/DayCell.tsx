@@ -34,11 +34,11 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(day.date)}
-      style={tw`min-w-0 flex-1 items-center`}
+      style={tw`min-w-0 flex-1 items-center pb-1`}
     >
       <View
         style={tw.style(
-          'h-8.5 w-8.5 items-center justify-center rounded-full border-2',
+          'h-8 w-8 items-center justify-center rounded-full border-2',
           marks.includes('payday') ? 'border-positive' : 'border-transparent',
           isSelected && 'bg-brand',
           !isSelected && day.date === today && 'bg-brand/15',
@@ -48,7 +48,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
           {getDayOfMonth(day.date)}
         </AppText>
       </View>
-      <View style={tw`h-3 flex-row items-center gap-0.5`}>
+      <View style={tw`h-2.5 flex-row items-center gap-0.5`}>
         {day.isHidden && <Icon name="lock-closed" color="foregroundMuted" size={8} />}
         {marks.map(mark => mark !== 'payday' && <DayMarkIcon key={mark} mark={mark} />)}
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AllocationSummary } from '../../components/domain/AllocationSummary';
 import { AppText } from '../../components/primitives/AppText';
 import { Card } from '../../components/primitives/Card';
@@ -36,22 +37,20 @@ export function EntryPreviewCard({ id, form, isNew }: EntryPreviewCardProps): Re
   return (
     <Card style={tw`py-1`}>
       {allocation && (
-        <>
-          <AppText variant="row" style={tw`mb-2.5 mt-3`}>
-            {t('entry.whereItGoes')}
-          </AppText>
+        <View style={tw`gap-2 pt-3`}>
+          <AppText variant="row">{t('entry.whereItGoes')}</AppText>
           <AllocationSummary
             takeHomeMinor={allocation.takeHome.result}
             allocation={allocation}
             onPress={() => showBreakdown(allocation.takeHome)}
           />
           {isNew && isSmartTaxOn && allocation.taxRateSource === 'manual' && (
-            <AppText variant="caption" color="foregroundMuted" style={tw`mb-2`}>
+            <AppText variant="caption" color="foregroundMuted">
               {t('entry.smartTaxFallback')}
             </AppText>
           )}
           <Divider />
-        </>
+        </View>
       )}
       <Touchable
         aria-label={t('common.labelledValue', { label, value })}

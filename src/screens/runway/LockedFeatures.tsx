@@ -6,30 +6,26 @@ import { Icon } from '../../components/primitives/Icon';
 import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { usePlanLimits } from '../../hooks/account/usePlan';
+import { FEATURE_STYLES } from '../../theme/featureStyles';
 
-const FEATURES = [
-  { feature: 'projections', icon: 'telescope-outline' },
-  { feature: 'sustainableSalary', icon: 'water-outline' },
-  { feature: 'trends', icon: 'trending-up-outline' },
-  { feature: 'taxSummary', icon: 'document-text-outline' },
-] as const;
+const FEATURES = ['projections', 'sustainableSalary', 'trends', 'taxSummary'] as const;
 
 /** One card for all the sections that the plan lacks. */
 export function LockedFeatures(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canUseFeature } = usePlanLimits();
-  const lockedFeatures = FEATURES.filter(({ feature }) => !canUseFeature(feature));
+  const lockedFeatures = FEATURES.filter(feature => !canUseFeature(feature));
   if (lockedFeatures.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={t('runway.lockedTitle')} />
       <ListCard>
-        {lockedFeatures.map(({ feature, icon }) => (
+        {lockedFeatures.map(feature => (
           <ListRow
             key={feature}
-            icon={icon}
+            {...FEATURE_STYLES[feature]}
             title={t(`runway.features.${feature}.title`)}
             subtitle={t(`runway.features.${feature}.description`)}
             accessory={<Icon name="lock-closed" color="foregroundMuted" size={14} />}

@@ -25,7 +25,7 @@ export function RangeControl({ range, lengths, unit }: RangeControlProps): React
     };
   });
   return (
-    <View style={tw`min-w-38`}>
+    <View style={tw`min-w-43`}>
       <SegmentedControl
         label={t(`runway.range.${unit}.label`)}
         segments={segments}

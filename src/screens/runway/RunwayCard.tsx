@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureRow } from '../../components/domain/FigureRow';
 import { HeroCard } from '../../components/domain/HeroCard';
+import { HeroFigure } from '../../components/domain/HeroFigure';
 import { AppText } from '../../components/primitives/AppText';
 import { Divider } from '../../components/primitives/Divider';
-import { useHeroTextStyle } from '../../components/primitives/useHeroTextStyle';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useTermFormatter } from '../../hooks/breakdown/useTermFormatter';
@@ -13,9 +13,6 @@ import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import type { RunwayScreenFigures } from '../../hooks/runway/useRunwayFigures';
 import { useTheme } from '../../theme/theme';
 import { FigureSentence } from './FigureSentence';
-
-/** The screen and card paddings around the figure, in points. */
-const RESERVED_WIDTH = 82;
 
 export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): ReactElement {
   const { tw } = useTheme();
@@ -27,25 +24,18 @@ export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): React
   const { runway, monthlyBurn, dailyBurn, note, endDate, earlyEstimate, safeToSpend } = figures;
   const count = runway.result;
   const isOverspent = safeToSpend.result < 0;
-  const countColor = isOverspent ? 'negative' : 'foreground';
   const figureText = formatQuantity(count, 'days');
-  const heroStyle = useHeroTextStyle(figureText, RESERVED_WIDTH);
 
-  const figure = (
-    <AppText
-      variant="hero"
-      color={count === null ? 'foregroundMuted' : countColor}
-      allowFontScaling={false}
-      style={heroStyle}
-    >
-      {count === null ? figureText : t('runway.dayCount', { dayCount: count })}
-      {count !== null && (
-        <AppText variant="title" color="foregroundMuted" allowFontScaling={false}>
-          {` ${t('runway.dayUnit', { count })}`}
-        </AppText>
-      )}
-    </AppText>
-  );
+  const figure =
+    count === null ? (
+      <HeroFigure text={figureText} suffix="" color="foregroundMuted" />
+    ) : (
+      <HeroFigure
+        text={t('runway.dayCount', { dayCount: count })}
+        suffix={` ${t('runway.dayUnit', { count })}`}
+        color={isOverspent ? 'negative' : undefined}
+      />
+    );
 
   return (
     <HeroCard

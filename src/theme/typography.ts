@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { TextStyle } from 'react-native';
 
 /** Each weight is its own family, because Android does not select a bundled font by `fontWeight`. */
@@ -36,3 +37,39 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+type TextStyles = Record<TextVariant, TextStyle>;
+
+const FONT_WEIGHTS: Record<string, TextStyle['fontWeight']> = {
+  [regular]: '400',
+  [medium]: '500',
+  [semiBold]: '600',
+  [bold]: '700',
+  [extraBold]: '800',
+};
+
+/** Leaves room for the vowel signs above and below the letters. */
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+
+function adaptToDevanagari({ fontFamily, ...style }: (typeof TEXT_STYLES)[TextVariant]): TextStyle {
+  return {
+    ...style,
+    fontWeight: FONT_WEIGHTS[fontFamily],
+    lineHeight: Math.ceil(style.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+    // Letter spacing breaks the line that joins the letters of a word.
+    letterSpacing: 0,
+  };
+}
+
+/**
+ * Inter has no Devanagari, and a fallback font cannot infer a weight from a family name, so these
+ * styles use the system font. `hero` shows only numbers and keeps Inter.
+ */
+export const DEVANAGARI_TEXT_STYLES = Object.fromEntries(
+  Object.entries(TEXT_STYLES).map(([variant, style]) => [
+    variant,
+    variant === 'hero' ? style : adaptToDevanagari(style),
+  ]),
+) as TextStyles;
+
+export const TextStylesContext = createContext<TextStyles>(TEXT_STYLES);

@@ -27,7 +27,7 @@ const HINDI: Translation = {
   heading: 'आपका साइन-इन कोड',
   instruction: 'यह कोड Tideover ऐप में डालें:',
   expiry: `यह सिर्फ़ एक बार काम करता है और ${CODE_LIFETIME_MINUTES} मिनट तक मान्य है। इसे किसी के साथ शेयर न करें।`,
-  footer: 'आपने कोड नहीं माँगा था? इस ई-मेल को अनदेखा कर दें। इसके बिना कोई साइन इन नहीं कर सकता।',
+  footer: 'आपने कोड नहीं माँगा था? इस ईमेल को अनदेखा कर दें। इसके बिना कोई साइन इन नहीं कर सकता।',
 };
 
 /** Mail clients support only tables and inline styles. No client-supplied text is interpolated. */

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
-import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { TextStylesContext, type TextVariant } from '../../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,10 +16,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const textStyles = useContext(TextStylesContext);
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[textStyles[variant], { color: colors[color] }, style]}
       {...textProps}
     />
   );

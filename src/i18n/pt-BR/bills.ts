@@ -7,7 +7,7 @@ export const bills: typeof en.bills = {
     message:
       'Adicione aluguel, celular ou o que tiver vencimento, e o Livre para Gastar já desconta.',
   },
-  total: 'A pagar nos próximos 30 dias',
+  total: 'A pagar em 30 dias',
   totalCaption: 'Já descontado do Livre para Gastar',
   totalCaptionOverdue: 'Inclui contas vencidas. Já descontado do Livre para Gastar.',
   nothingDue: 'Nada a pagar por enquanto',

@@ -126,7 +126,7 @@ export const breakdown: typeof en.breakdown = {
   periods: {
     on: 'Em {{date}}',
     dueOn: 'Vencimento: {{date}}',
-    dueBy: 'Vencimento até {{date}}',
+    dueBy: 'Até {{date}}',
     range: '{{start}} – {{end}}',
   },
   rounding: { down: 'Arredondado para baixo', up: 'Arredondado para cima', nearest: 'Arredondado' },

@@ -15,7 +15,7 @@ export const home: typeof en.home = {
     title: 'Reserva de emergência',
     progress: '{{held}} de {{goal}}',
     monthsToGo_one: 'Falta cerca de {{count, number}} mês',
-    monthsToGo_other: 'Faltam cerca de {{count, number}} meses',
+    monthsToGo_other: 'Faltam uns {{count, number}} meses',
     monthsUnknown: 'Meses que faltam: —',
     funded: 'Meta atingida',
     noGoal: 'Guarde um pouco de cada recebimento para um mês fraco.',

@@ -3,7 +3,7 @@ import type * as en from '../en/reserves';
 export const reserves: typeof en.reserves = {
   tax: {
     title: 'Reserva de imposto',
-    held: 'Imposto reservado',
+    held: 'Para imposto',
     caption: 'Fica fora do Livre para Gastar.',
     release: 'Paguei imposto',
     rate: 'Alíquota',
@@ -32,8 +32,8 @@ export const reserves: typeof en.reserves = {
   },
   history: {
     title: 'Histórico',
-    paymentCount_one: 'De {{count, number}} recebimento',
-    paymentCount_other: 'De {{count, number}} recebimentos',
+    paymentCount_one: '{{count, number}} recebimento',
+    paymentCount_other: '{{count, number}} recebimentos',
     emptyTitle: 'Nada aqui ainda',
     emptyMessage: 'O que seus recebimentos separam, e o que você retira, aparece aqui.',
     locked: 'O plano grátis lista os últimos 90 dias. O que é mais antigo ainda conta.',
@@ -53,7 +53,7 @@ export const reserves: typeof en.reserves = {
   },
   transfer: {
     title: 'Mover dinheiro',
-    hint: 'Do Livre para Gastar ou para ele',
+    hint: 'Guardar ou resgatar',
     direction: 'Direção',
     directions: { in: 'Guardar', out: 'Resgatar' },
     intro: {

@@ -6,6 +6,7 @@ import type {
   Haptics,
   NetworkMonitor,
   QuickActions,
+  SystemAppearance,
 } from '../../src/platform/interfaces/device';
 import { createFakeNotifier, type FakeNotifier } from '../fakeNotifier';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -30,6 +31,7 @@ export interface FakeDevice {
   quickActions: FakeQuickActions;
   fileSharing: FakeFileSharing;
   haptics: Haptics;
+  systemAppearance: SystemAppearance;
   DatePicker: typeof FakeDatePicker;
 }
 
@@ -74,6 +76,7 @@ export function createFakeDevice(): FakeDevice {
     quickActions: createFakeQuickActions(),
     fileSharing: createFakeFileSharing(),
     haptics: { trigger: () => {} },
+    systemAppearance: { setColorScheme: () => {} },
     DatePicker: FakeDatePicker,
   };
 }

@@ -1,4 +1,4 @@
-import { AppRegistry, Platform } from 'react-native';
+import { Appearance, AppRegistry, Platform } from 'react-native';
 import { name as appName } from '../../app.json';
 import { createRootComponent } from '../createRootComponent';
 import { createI18n } from '../i18n/createI18n';
@@ -52,6 +52,7 @@ export function registerApp(
       network,
       fileSharing,
       haptics,
+      systemAppearance: Appearance,
       locale: getDeviceLocale(),
       clock: { getNow: () => new Date() },
       DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,

@@ -1,12 +1,19 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { usePreference } from '../../hooks/app/usePreferences';
+import { useServices } from '../../hooks/app/useServices';
 import { ThemeContext, THEMES } from '../../theme/theme';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const appearance = usePreference('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const { systemAppearance } = useServices();
+
+  useEffect(() => {
+    systemAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [systemAppearance, appearance]);
+
   return (
     <ThemeContext value={THEMES[scheme]}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -37,6 +37,12 @@ export interface Haptics {
   trigger(feedback: 'selection' | 'success' | 'error'): void;
 }
 
+/** The colour scheme of what the system draws for the app: date dialogs, menus and system bars. */
+export interface SystemAppearance {
+  /** `unspecified` follows the device's setting. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
+}
+
 export interface DeviceLocale {
   /** BCP 47 tags in the user's order of preference. The first one formats numbers. */
   languageTags: readonly [string, ...string[]];

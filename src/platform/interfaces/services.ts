@@ -10,6 +10,7 @@ import type {
   NetworkMonitor,
   Notifier,
   QuickActions,
+  SystemAppearance,
 } from './device';
 import type { StorageProvider } from './storage';
 
@@ -24,6 +25,7 @@ export interface Services {
   network: NetworkMonitor;
   fileSharing: FileSharing;
   haptics: Haptics;
+  systemAppearance: SystemAppearance;
   locale: DeviceLocale;
   clock: Clock;
   DatePicker: DatePickerComponent;

@@ -11,6 +11,7 @@ import { AppText } from '../primitives/AppText';
 import { Badge } from '../primitives/Badge';
 import { Card } from '../primitives/Card';
 import { useHeroTextStyle } from '../primitives/useHeroTextStyle';
+import { useInputColors } from './useInputColors';
 
 interface AmountFieldProps extends TextFieldBinding {
   label: string;
@@ -37,7 +38,8 @@ export function AmountField({
   error,
   inputRef,
 }: AmountFieldProps): ReactElement {
-  const { tw, colors, scheme } = useTheme();
+  const { tw } = useTheme();
+  const inputColors = useInputColors(color);
   const { t } = useTranslation();
   const { currency, currencySymbol, formatMoney } = useNumberFormatter();
   const digitsStyle = useHeroTextStyle(currencySymbol + value, RESERVED_WIDTH);
@@ -74,10 +76,9 @@ export function AmountField({
             allowFontScaling={false}
             autoFocus={autoFocus}
             inputMode="decimal"
-            keyboardAppearance={scheme}
+
             placeholder={PLACEHOLDER}
-            placeholderTextColor={colors.foregroundMuted}
-            selectionColor={colors[color]}
+            {...inputColors}
             value={value}
             onChangeText={onChangeText}
             style={[

@@ -5,6 +5,7 @@ import { useTheme } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Field } from './Field';
+import { useInputColors } from './useInputColors';
 
 interface TextFieldProps
   extends TextFieldBinding, Omit<TextInputProps, keyof TextFieldBinding | 'style'> {
@@ -26,7 +27,8 @@ export function TextField({
   inputRef,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { tw, colors, scheme } = useTheme();
+  const { tw } = useTheme();
+  const inputColors = useInputColors('brandText');
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-brandText' : 'border-outline';
   return (
@@ -38,10 +40,9 @@ export function TextField({
         <TextInput
           ref={inputRef}
           aria-label={label}
-          keyboardAppearance={scheme}
+
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.foregroundMuted}
-          selectionColor={colors.brandText}
+          {...inputColors}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[

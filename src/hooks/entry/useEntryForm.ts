@@ -14,7 +14,6 @@ import type { EntryFormParams } from '../../navigation/routes';
 import { useCommit } from '../account/useCommit';
 import { usePlanLimits, useTaxContext } from '../account/usePlan';
 import { useNumberFormatter } from '../app/useNumberFormatter';
-import { usePreferencesStore } from '../app/usePreferences';
 import { followStoredValues } from '../forms/followStoredValues';
 import { useAskAlreadyInBalance } from '../forms/useAskAlreadyInBalance';
 import { useDateRollover } from '../forms/useDateRollover';
@@ -23,6 +22,7 @@ import { useRestoreDeleted } from '../forms/useRestoreDeleted';
 import { useShowToast } from '../overlays/useShowToast';
 import { useDeleteEntry } from './useDeleteEntry';
 import { useInitialEntry } from './useInitialEntry';
+import { useSaveLastStream } from './useSaveLastStream';
 
 export type EntryForm = UseFormReturn<EntryValues, unknown, EntryDraft>;
 
@@ -48,7 +48,7 @@ export function useEntryForm(
     defaultValues,
     ...followStoredValues(storedValues),
   });
-  const preferences = usePreferencesStore();
+  const saveLastStream = useSaveLastStream();
   const limits = usePlanLimits();
   const taxContext = useTaxContext();
   const askAlreadyInBalance = useAskAlreadyInBalance();
@@ -75,7 +75,7 @@ export function useEntryForm(
     const answer = await askAlreadyInBalance(draft.date, stored);
     if (!answer || !commit(ledger => saveEntry(ledger, { id, ...draft, ...answer }, taxContext)))
       return false;
-    if (draft.type === 'payment' && !stored) preferences.setState({ lastStreamId: draft.streamId });
+    if (draft.type === 'payment' && !stored) saveLastStream(draft.streamId);
     showToast(
       limits.isDateHidden(draft.date)
         ? t('entry.savedHidden')

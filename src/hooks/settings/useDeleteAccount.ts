@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../account/useAccount';
 import { useRequestSync } from '../account/useSync';
-import { usePreferencesStore } from '../app/usePreferences';
 import { useServices } from '../app/useServices';
+import { useSaveLastStream } from '../entry/useSaveLastStream';
 import { useDialogs } from '../overlays/useDialogs';
 import { useShowToast } from '../overlays/useShowToast';
 
@@ -20,7 +20,7 @@ export function useDeleteAccount(): AccountDeletion {
   const { t } = useTranslation();
   const { auth, storage } = useServices();
   const { user, store } = useAccount();
-  const preferences = usePreferencesStore();
+  const saveLastStream = useSaveLastStream();
   const { confirmAction, showMessage } = useDialogs();
   const showToast = useShowToast();
   const requestSync = useRequestSync();
@@ -31,7 +31,7 @@ export function useDeleteAccount(): AccountDeletion {
     store.close();
     try {
       await storage.deleteAccountStorage(user.uid);
-      preferences.setState({ lastStreamId: null });
+      saveLastStream(null);
       showToast(t('settings.deleteAccount.deleted'));
     } catch {
       void showMessage({

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { StackHeader } from '../../components/layout/StackHeader';
-import { Button } from '../../components/primitives/Button';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
@@ -21,17 +19,15 @@ export function BillPaymentEditor({ occurrence }: { occurrence: BillOccurrence }
   const { formatDate } = useDateFormatter();
   const { form, payAndClose, linkAndClose } = useBillPayment(occurrence);
   const [method, setMethod] = useState<(typeof METHODS)[number]>('log');
-  const { isSubmitting } = form.formState;
+
   const { bill, dueDate, amountMinor } = occurrence;
 
   return (
-    <ScrollScreen
-      header={<StackHeader exit="close" title={t('bills.payment.title')} />}
-      footer={
-        method === 'log' && (
-          <Button label={t('bills.payment.save')} isDisabled={isSubmitting} onPress={payAndClose} />
-        )
-      }
+    <FormScreen
+      title={t('bills.payment.title')}
+      saveLabel={t('bills.payment.save')}
+      isSaving={form.formState.isSubmitting}
+      onSave={method === 'log' ? payAndClose : undefined}
     >
       <ListCard>
         <ListRow
@@ -53,6 +49,6 @@ export function BillPaymentEditor({ occurrence }: { occurrence: BillOccurrence }
       ) : (
         <ExpensePicker amountMinor={amountMinor} onPick={linkAndClose} />
       )}
-    </ScrollScreen>
+    </FormScreen>
   );
 }

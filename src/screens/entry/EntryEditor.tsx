@@ -9,10 +9,7 @@ import { NoteField } from '../../components/forms/NoteField';
 import { StreamField } from '../../components/forms/StreamField';
 import { TextField } from '../../components/forms/TextField';
 import { ToggleField } from '../../components/forms/ToggleField';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { StackHeader } from '../../components/layout/StackHeader';
-import { Button } from '../../components/primitives/Button';
-import { IconButton } from '../../components/primitives/IconButton';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
 import { useToday } from '../../hooks/app/useToday';
 import { useEntryForm } from '../../hooks/entry/useEntryForm';
@@ -48,10 +45,10 @@ export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactEl
   const { field: categoryId } = useController({ control, name: 'categoryId' });
   const { field: isTaxExempt } = useController({ control, name: 'isTaxExempt' });
   const isPayment = type === 'payment';
+  const canAddAnother = !stored && !params.expectedPaymentId;
 
-  const header = (
-    <StackHeader
-      exit="close"
+  return (
+    <FormScreen
       title={
         <SegmentedControl
           label={t('entry.type')}
@@ -60,29 +57,14 @@ export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactEl
           onChange={hourly.changeType}
         />
       }
-      trailing={
-        stored && (
-          <IconButton
-            icon="trash-outline"
-            color="negative"
-            label={t('common.delete')}
-            onPress={deleteAndClose}
-          />
-        )
+      saveLabel={t(`entry.save.${type}`)}
+      isSaving={form.formState.isSubmitting}
+      onSave={saveAndClose}
+      onDelete={stored && deleteAndClose}
+      secondaryAction={
+        canAddAnother ? { label: t('entry.saveAndAdd'), onPress: saveAndAddAnother } : undefined
       }
-    />
-  );
-  const footer = (
-    <>
-      <Button label={t(`entry.save.${type}`)} onPress={saveAndClose} />
-      {!stored && !params.expectedPaymentId && (
-        <Button variant="text" label={t('entry.saveAndAdd')} onPress={saveAndAddAnother} />
-      )}
-    </>
-  );
-
-  return (
-    <ScrollScreen header={header} footer={footer}>
+    >
       <AmountField
         label={t('common.amount')}
         isLabelHidden
@@ -128,6 +110,6 @@ export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactEl
           onChange={isTaxExempt.onChange}
         />
       )}
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-const UNIT_TEST_DIRECTORIES = '{modules,store,sync,i18n,dev}';
+const UNIT_TEST_DIRECTORIES = '{modules,store,sync,theme,i18n,dev}';
 const APP_TEST_DIRECTORIES = '{acceptance,screens,components,platform}';
 const EMULATOR_TEST_DIRECTORIES = '{rules,functions,api}';
 

@@ -2,10 +2,20 @@ import { completeOnboarding } from '../../src/modules/actions/settings';
 import type { IsoDate } from '../../src/modules/dates/types';
 import type { AccountStore } from '../../src/store/account/types';
 import { createDemoRecords } from '../demo/createDemoRecords';
+import { LEDGER_SHAPES } from '../largeLedger/ledgerShapes';
+import { seedLargeLedger } from '../largeLedger/seedLargeLedger';
 
 interface SandboxAccount {
   isPremium: boolean;
   fillStore(store: AccountStore, today: IsoDate, currency: string): void;
+}
+
+function createLargeAccount(entryCount: number): SandboxAccount {
+  return {
+    isPremium: true,
+    fillStore: (store, today) =>
+      seedLargeLedger(store, { entryCount, today, shape: LEDGER_SHAPES.standard }),
+  };
 }
 
 /** The accounts that `sandbox.html?account=<name>` opens. */
@@ -33,4 +43,6 @@ export const SANDBOX_ACCOUNTS: Record<string, SandboxAccount> = {
     isPremium: true,
     fillStore: (store, today) => store.commit(createDemoRecords('premium', today).writes),
   },
+  entries5000: createLargeAccount(5_000),
+  entries50000: createLargeAccount(50_000),
 };

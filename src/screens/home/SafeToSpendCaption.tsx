@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/primitives/AppText';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
-import type { HomeFigures } from '../../hooks/home/useHomeFigures';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
+import type { HomeFigures } from '../../modules/figures/homeFigures';
 import { useTheme } from '../../theme/theme';
 
 /** The sentence under Safe to Spend. The balance and the runway in it each open their breakdown. */

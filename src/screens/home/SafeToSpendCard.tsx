@@ -6,8 +6,8 @@ import { FigureRow } from '../../components/domain/FigureRow';
 import { HeroAmount } from '../../components/domain/HeroAmount';
 import { HeroCard } from '../../components/domain/HeroCard';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
-import type { HomeFigures } from '../../hooks/home/useHomeFigures';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
+import type { HomeFigures } from '../../modules/figures/homeFigures';
 import { useTheme } from '../../theme/theme';
 import { SafeToSpendCaption } from './SafeToSpendCaption';
 

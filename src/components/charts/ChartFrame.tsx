@@ -7,7 +7,7 @@ import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useServices } from '../../hooks/app/useServices';
 import { createPlot, type Plot } from '../../modules/charts/plot';
 import { listValueTicks } from '../../modules/charts/valueTicks';
-import { FigureRow, type Figure } from '../domain/FigureRow';
+import { FigureRow, type LabelledValue } from '../domain/FigureRow';
 import { ChartAxes, estimateLabelWidth } from './ChartAxes';
 
 /** The props that every chart takes. */
@@ -15,7 +15,7 @@ export interface ChartProps {
   /** The chart's name for a screen reader. */
   label: string;
   /** The selected column's exact values. They are shown below the chart and spoken as its value. */
-  figures: readonly Figure[];
+  figures: readonly LabelledValue[];
   selectedIndex: number;
   onSelect: (index: number) => void;
   formatColumnLabel: (index: number) => string;

@@ -6,7 +6,7 @@ import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useDeleteEntry } from '../../hooks/entry/useDeleteEntry';
 import { useDescribeEntry } from '../../hooks/entry/useDescribeEntry';
 import type { Entry } from '../../modules/records/types';
-import { SwipeableRow } from '../primitives/SwipeableRow';
+import { RecordRow } from './RecordRow';
 
 interface EntryRowProps {
   entry: Entry;
@@ -14,7 +14,6 @@ interface EntryRowProps {
   showDate?: boolean;
 }
 
-/** Opens the entry on a tap, and offers Edit and Delete on a swipe. */
 export const EntryRow = memo(function EntryRow({
   entry,
   showDate = false,
@@ -33,12 +32,8 @@ export const EntryRow = memo(function EntryRow({
     entry.note !== description.title && entry.note,
   ];
 
-  function editEntry(): void {
-    navigation.navigate('EntryForm', { entryId: entry.id });
-  }
-
   return (
-    <SwipeableRow
+    <RecordRow
       {...description}
       subtitle={details.filter(Boolean).join(' · ')}
       subtitleLineCount={1}
@@ -46,16 +41,8 @@ export const EntryRow = memo(function EntryRow({
         showPlusSign: true,
       })}
       valueColor={isPayment ? 'positive' : 'foreground'}
-      onPress={editEntry}
-      actions={[
-        { label: t('common.edit'), icon: 'create-outline', onPress: editEntry },
-        {
-          label: t('common.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: () => deleteEntry(entry),
-        },
-      ]}
+      onEdit={() => navigation.navigate('EntryForm', { entryId: entry.id })}
+      onDelete={() => deleteEntry(entry)}
     />
   );
 });

@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
 
-export interface Figure {
+export interface LabelledValue {
   label: string;
   value: string;
   /** Draws a legend dot before the label. */
@@ -16,7 +16,7 @@ export interface Figure {
 }
 
 /** Small labelled figures side by side. They wrap when they do not fit. */
-export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactElement {
+export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (

@@ -21,11 +21,7 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps): ReactEleme
       )}
     >
       {children}
-      {!isLast && (
-        <View style={tw`px-4`}>
-          <Divider />
-        </View>
-      )}
+      {!isLast && <Divider isInset />}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 
-export function Divider(): ReactElement {
+/** `isInset` aligns the line with the content of a `ListRow`. */
+export function Divider({ isInset = false }: { isInset?: boolean }): ReactElement {
   const { tw } = useTheme();
-  return <View style={tw`h-px bg-outline`} />;
+  return <View style={tw.style('h-px bg-outline', isInset && 'mx-4')} />;
 }

@@ -1,5 +1,4 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -12,11 +11,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
     <Card style={tw`overflow-hidden px-0 py-1`}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && (
-            <View style={tw`px-4`}>
-              <Divider />
-            </View>
-          )}
+          {index > 0 && <Divider isInset />}
           {row}
         </Fragment>
       ))}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { Figure } from '../../components/domain/FigureRow';
+import type { LabelledValue } from '../../components/domain/FigureRow';
 import type { MonthlyCashFlow } from '../../modules/figures/cashFlow';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { useShowBreakdown } from '../overlays/useShowBreakdown';
 import { useMonthLabel } from './useMonthLabel';
 
 /** The exact values of a chart's selected month, which are also its legend. */
-export function useCashFlowFigures(cashFlow: MonthlyCashFlow): Figure[] {
+export function useCashFlowFigures(cashFlow: MonthlyCashFlow): LabelledValue[] {
   const { t } = useTranslation();
   const { formatMoney } = useNumberFormatter();
   const formatMonthLabel = useMonthLabel();

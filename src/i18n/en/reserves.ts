@@ -12,8 +12,6 @@ export const reserves = {
     },
     streamRates_one: '{{count, number}} stream has its own rate.',
     streamRates_other: '{{count, number}} streams have their own rates.',
-    summary: 'Tax-year summary',
-    summaryHint: 'Earned, put aside and paid',
   },
   emergency: {
     title: 'Emergency fund',

@@ -93,7 +93,6 @@ export const settings = {
     summary_other: '{{count, number}} categories',
   },
   balanceCheck: { title: 'Check my balance', summary: 'Match Tideover to what you really have' },
-  taxSummary: { title: 'Tax-year summary', summary: 'Income, spending and tax' },
   syncSummary: 'Status and waiting changes',
   appearance: { title: 'Appearance', light: 'Light', dark: 'Dark' },
   language: 'Language',

@@ -14,8 +14,6 @@ export const reserves: typeof en.reserves = {
     },
     streamRates_one: '{{count, number}} सोर्स का अपना रेट है।',
     streamRates_other: '{{count, number}} सोर्स के अपने रेट हैं।',
-    summary: 'टैक्स ईयर समरी',
-    summaryHint: 'कमाया, अलग रखा और भरा',
   },
   emergency: {
     title: 'इमरजेंसी फ़ंड',

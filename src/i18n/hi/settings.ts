@@ -92,7 +92,6 @@ export const settings: typeof en.settings = {
     summary_other: '{{count, number}} कैटेगरी',
   },
   balanceCheck: { title: 'बैलेंस मिलाएँ', summary: 'Tideover को अपने असल बैलेंस से मिलाएँ' },
-  taxSummary: { title: 'टैक्स ईयर समरी', summary: 'कमाई, खर्च और टैक्स' },
   syncSummary: 'स्टेटस और बाकी बदलाव',
   appearance: { title: 'थीम', light: 'लाइट', dark: 'डार्क' },
   language: 'भाषा',

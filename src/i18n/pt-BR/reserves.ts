@@ -15,8 +15,6 @@ export const reserves: typeof en.reserves = {
     },
     streamRates_one: '{{count, number}} fonte tem alíquota própria.',
     streamRates_other: '{{count, number}} fontes têm alíquota própria.',
-    summary: 'Resumo do ano fiscal',
-    summaryHint: 'Recebido, separado e pago',
   },
   emergency: {
     title: 'Reserva de emergência',

@@ -96,7 +96,6 @@ export const settings: typeof en.settings = {
     summary_other: '{{count, number}} categorias',
   },
   balanceCheck: { title: 'Conferir meu saldo', summary: 'Acerte o Tideover com o que você tem' },
-  taxSummary: { title: 'Resumo do ano fiscal', summary: 'Renda, gastos e imposto' },
   syncSummary: 'Status e alterações pendentes',
   appearance: { title: 'Aparência', light: 'Clara', dark: 'Escura' },
   language: 'Idioma',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdjustmentRow } from '../../components/domain/AdjustmentRow';
-import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { PagedListCard } from '../../components/primitives/PagedListCard';
 import { useVisibleHistory } from '../../hooks/reserves/useVisibleHistory';
@@ -19,7 +19,7 @@ export function PastChecks({ checks }: { checks: readonly Adjustment[] }): React
           renderRow={check => <AdjustmentRow key={check.id} adjustment={check} showDate />}
         />
       )}
-      {hasHiddenItems && <HistoryLockNotice message={t('reserves.history.locked')} />}
+      {hasHiddenItems && <PremiumNotice reason="history" message={t('reserves.history.locked')} />}
     </>
   );
 }

@@ -42,11 +42,7 @@ export function BreakdownSheet({
           const nested = term.breakdown;
           return (
             <Fragment key={index}>
-              {index > 0 && (
-                <View style={tw`px-4`}>
-                  <Divider />
-                </View>
-              )}
+              {index > 0 && <Divider isInset />}
               <ListRow
                 {...TERM_STYLES[term.id]}
                 title={term.name ?? t(`breakdown.terms.${term.id}`)}

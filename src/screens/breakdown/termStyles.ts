@@ -1,22 +1,15 @@
-import type { IconName } from '../../components/primitives/Icon';
 import type { TermId } from '../../modules/breakdown/ids';
-import type { ColorName } from '../../theme/palette';
+import type { RecordStyle } from '../../theme/recordStyles';
+import { RESERVE_STYLES } from '../../theme/reserveStyles';
 
-interface TermStyle {
-  icon: IconName;
-  iconColor: ColorName;
-}
+const { balance: BALANCE, tax: TAX, emergency: EMERGENCY } = RESERVE_STYLES;
+const INCOME: RecordStyle = { icon: 'arrow-down-outline', iconColor: 'positive' };
+const SPENDING: RecordStyle = { icon: 'arrow-up-outline', iconColor: 'brandText' };
+const BILL: RecordStyle = { icon: 'receipt-outline', iconColor: 'bill' };
+const CORRECTION: RecordStyle = { icon: 'swap-horizontal-outline', iconColor: 'foregroundMuted' };
+const DURATION: RecordStyle = { icon: 'calendar-outline', iconColor: 'foregroundMuted' };
 
-const INCOME: TermStyle = { icon: 'arrow-down-outline', iconColor: 'positive' };
-const SPENDING: TermStyle = { icon: 'arrow-up-outline', iconColor: 'brandText' };
-const BALANCE: TermStyle = { icon: 'wallet-outline', iconColor: 'brandText' };
-const BILL: TermStyle = { icon: 'receipt-outline', iconColor: 'bill' };
-const TAX: TermStyle = { icon: 'business-outline', iconColor: 'tax' };
-const EMERGENCY: TermStyle = { icon: 'umbrella-outline', iconColor: 'emergency' };
-const CORRECTION: TermStyle = { icon: 'swap-horizontal-outline', iconColor: 'foregroundMuted' };
-const DURATION: TermStyle = { icon: 'calendar-outline', iconColor: 'foregroundMuted' };
-
-export const TERM_STYLES: Record<TermId, TermStyle> = {
+export const TERM_STYLES: Record<TermId, RecordStyle> = {
   safeToSpend: { icon: 'shield-checkmark-outline', iconColor: 'positive' },
   balance: BALANCE,
   billsDue: BILL,

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryLock } from '../../components/domain/HistoryLock';
-import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { Card } from '../../components/primitives/Card';
@@ -54,7 +54,8 @@ export function CalendarScreen({
         {access !== 'locked' && <Legend days={days} />}
       </Card>
       {access === 'partlyLocked' && visibleDay && (
-        <HistoryLockNotice
+        <PremiumNotice
+          reason="history"
           message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
         />
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HistoryLock } from '../../components/domain/HistoryLock';
-import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Skeleton } from '../../components/primitives/Skeleton';
@@ -58,7 +58,7 @@ export function HistoryFooter({ list, onClearSearch }: HistoryFooterProps): Reac
       )}
       {hasHiddenRecords &&
         (result ? (
-          <HistoryLockNotice message={t('activity.locked.searchMessage')} />
+          <PremiumNotice reason="history" message={t('activity.locked.searchMessage')} />
         ) : (
           <HistoryLock />
         ))}

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/domain/Disclaimer';
-import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -41,7 +41,7 @@ export function ReserveScreen({ route, navigation }: StackScreenProps<'Reserve'>
           message={t('reserves.history.emptyMessage')}
         />
       )}
-      {hasHiddenItems && <HistoryLockNotice message={t('reserves.history.locked')} />}
+      {hasHiddenItems && <PremiumNotice reason="history" message={t('reserves.history.locked')} />}
       {kind === 'tax' && <Disclaimer />}
     </>
   );

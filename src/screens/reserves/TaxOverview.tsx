@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TaxSummaryRow } from '../../components/domain/TaxSummaryRow';
 import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { useLedger } from '../../hooks/account/useAccount';
@@ -27,14 +28,7 @@ export function TaxOverview(): ReactElement {
           hasChevron
           onPress={() => navigation.navigate('TaxSettings')}
         />
-        <ListRow
-          icon="document-text-outline"
-          iconColor="tax"
-          title={t('reserves.tax.summary')}
-          subtitle={t('reserves.tax.summaryHint')}
-          hasChevron
-          onPress={() => navigation.navigate('TaxSummary')}
-        />
+        <TaxSummaryRow />
         <TransferRow kind="tax" />
       </ListCard>
     </>

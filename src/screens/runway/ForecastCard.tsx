@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartCard } from '../../components/charts/ChartCard';
 import { LineChart, type LineSeries } from '../../components/charts/LineChart';
-import type { Figure as FigureProps } from '../../components/domain/FigureRow';
+import type { LabelledValue } from '../../components/domain/FigureRow';
 import { Divider } from '../../components/primitives/Divider';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
@@ -32,7 +32,7 @@ export function ForecastCard({ safeToSpend }: { safeToSpend: Figure }): ReactEle
     label: string,
     line: ForecastSeries,
     dotColor: ColorName,
-  ): FigureProps {
+  ): LabelledValue {
     const figure = line.buildFigure(selectedIndex);
     return {
       label,

@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FigureRow } from '../../components/domain/FigureRow';
 import { HeroCard } from '../../components/domain/HeroCard';
 import { HeroFigure } from '../../components/domain/HeroFigure';
+import { HeroFooter } from '../../components/domain/HeroFooter';
 import { AppText } from '../../components/primitives/AppText';
-import { Divider } from '../../components/primitives/Divider';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useTermFormatter } from '../../hooks/breakdown/useTermFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import type { RunwayScreenFigures } from '../../hooks/runway/useRunwayFigures';
-import { useTheme } from '../../theme/theme';
 import { FigureSentence } from './FigureSentence';
 
 export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): ReactElement {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatMoney } = useNumberFormatter();
   const { formatRelativeDate } = useDateFormatter();
@@ -65,28 +61,25 @@ export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): React
           breakdown={earlyEstimate.runwayAtPace}
         />
       )}
-      <View style={tw`-mb-1.5 mt-2 gap-2`}>
-        <Divider />
-        <FigureRow
-          figures={[
-            {
-              label: t('runway.lastsUntil'),
-              value: endDate && !isOverspent ? formatRelativeDate(endDate, 'long') : '—',
-              onPress: () => showBreakdown(runway),
-            },
-            {
-              label: t('runway.monthlyBurn'),
-              value: formatMoney(monthlyBurn.result),
-              onPress: () => showBreakdown(monthlyBurn),
-            },
-            {
-              label: t('runway.dailyBurn'),
-              value: formatMoney(dailyBurn.result),
-              onPress: () => showBreakdown(dailyBurn),
-            },
-          ]}
-        />
-      </View>
+      <HeroFooter
+        figures={[
+          {
+            label: t('runway.lastsUntil'),
+            value: endDate && !isOverspent ? formatRelativeDate(endDate, 'long') : '—',
+            onPress: () => showBreakdown(runway),
+          },
+          {
+            label: t('runway.monthlyBurn'),
+            value: formatMoney(monthlyBurn.result),
+            onPress: () => showBreakdown(monthlyBurn),
+          },
+          {
+            label: t('runway.dailyBurn'),
+            value: formatMoney(dailyBurn.result),
+            onPress: () => showBreakdown(dailyBurn),
+          },
+        ]}
+      />
     </HeroCard>
   );
 }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/domain/Disclaimer';
+import { TaxSummaryRow } from '../../components/domain/TaxSummaryRow';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { ListCard } from '../../components/primitives/ListCard';
-import { ListRow } from '../../components/primitives/ListRow';
 import { usePlanLimits } from '../../hooks/account/usePlan';
 import { useRunwayFigures } from '../../hooks/runway/useRunwayFigures';
 import { CashFlowCard } from './CashFlowCard';
@@ -52,14 +52,7 @@ export function RunwayScreen(): ReactElement {
       {canUseFeature('trends') && hasEntries && <TrendCards />}
       {canUseFeature('taxSummary') && (
         <ListCard>
-          <ListRow
-            icon="document-text-outline"
-            iconColor="tax"
-            title={t('runway.features.taxSummary.title')}
-            subtitle={t('runway.features.taxSummary.description')}
-            hasChevron
-            onPress={() => navigation.navigate('TaxSummary')}
-          />
+          <TaxSummaryRow />
         </ListCard>
       )}
       <LockedFeatures />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TaxSummaryRow } from '../../components/domain/TaxSummaryRow';
 import { ListRow } from '../../components/primitives/ListRow';
 import { ExportRow } from './ExportRow';
-import { PremiumRow } from './PremiumRow';
 import { SettingsGroup } from './SettingsGroup';
 
 export function DataGroup(): ReactElement {
@@ -20,14 +20,7 @@ export function DataGroup(): ReactElement {
         hasChevron
         onPress={() => navigation.navigate('BalanceCheck')}
       />
-      <PremiumRow
-        feature="taxSummary"
-        icon="document-text-outline"
-        iconColor="tax"
-        title={t('settings.taxSummary.title')}
-        subtitle={t('settings.taxSummary.summary')}
-        onPress={() => navigation.navigate('TaxSummary')}
-      />
+      <TaxSummaryRow />
       <ListRow
         icon="sync-outline"
         iconColor="teal"

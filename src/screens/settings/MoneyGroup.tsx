@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PremiumRow } from '../../components/domain/PremiumRow';
 import { ListRow } from '../../components/primitives/ListRow';
 import { useLedger } from '../../hooks/account/useAccount';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
@@ -8,7 +9,6 @@ import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useToday } from '../../hooks/app/useToday';
 import { useSmartTaxStatus } from '../../hooks/settings/useSmartTaxStatus';
 import { getCurrencyName } from '../../i18n/currencyNames';
-import { PremiumRow } from './PremiumRow';
 import { SettingsGroup } from './SettingsGroup';
 
 export function MoneyGroup(): ReactElement {

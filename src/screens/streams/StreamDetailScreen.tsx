@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../components/domain/EntryRow';
-import { HistoryLockNotice } from '../../components/domain/HistoryLockNotice';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -16,7 +16,6 @@ import { ExpectedPaymentsSection } from '../expectedPayments/ExpectedPaymentsSec
 import { StreamActionList } from './StreamActionList';
 import { StreamFooterButton } from './StreamFooterButton';
 import { StreamHeroCard } from './StreamHeroCard';
-import { StreamLimitNotice } from './StreamLimitNotice';
 import { StreamMonthsCard } from './StreamMonthsCard';
 
 export function StreamDetailScreen({
@@ -55,7 +54,9 @@ export function StreamDetailScreen({
       footer={<StreamFooterButton summary={detail} />}
       refreshControl={<SyncRefreshControl />}
     >
-      {access === 'readOnly' && <StreamLimitNotice />}
+      {access === 'readOnly' && (
+        <PremiumNotice reason="streams" message={t('streams.limitNotice')} />
+      )}
       {access === 'archived' && (
         <Notice icon="archive-outline" message={t('streams.detail.archivedNotice')} />
       )}
@@ -74,7 +75,7 @@ export function StreamDetailScreen({
               ))}
             </ListCard>
           ) : (
-            <HistoryLockNotice message={t('streams.detail.hiddenPayments')} />
+            <PremiumNotice reason="history" message={t('streams.detail.hiddenPayments')} />
           )}
           <SectionHeader title={t('streams.detail.byMonth')} />
           <StreamMonthsCard months={months} />

@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FigureRow, type Figure } from '../../components/domain/FigureRow';
+import type { LabelledValue } from '../../components/domain/FigureRow';
 import { HeroAmount } from '../../components/domain/HeroAmount';
 import { HeroCard } from '../../components/domain/HeroCard';
+import { HeroFooter } from '../../components/domain/HeroFooter';
 import { AppText } from '../../components/primitives/AppText';
-import { Divider } from '../../components/primitives/Divider';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import { useLastPaidText } from '../../hooks/streams/useLastPaidText';
 import { sumStreamIncome, type StreamSummary } from '../../modules/streams/streamSummary';
-import { useTheme } from '../../theme/theme';
 
 export function StreamHeroCard({ summary }: { summary: StreamSummary }): ReactElement {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useNumberFormatter();
   const showBreakdown = useShowBreakdown();
@@ -21,7 +18,7 @@ export function StreamHeroCard({ summary }: { summary: StreamSummary }): ReactEl
   const lastPaidText = useLastPaidText(lastPaymentDate);
   const recentIncome = sumStreamIncome(months);
 
-  const figures: Figure[] = [
+  const figures: LabelledValue[] = [
     {
       label: t('streams.detail.lastMonths', { count: months.length }),
       value: formatMoney(recentIncome.result),
@@ -50,10 +47,7 @@ export function StreamHeroCard({ summary }: { summary: StreamSummary }): ReactEl
       <AppText variant="detail" color="foregroundMuted">
         {lastPaidText}
       </AppText>
-      <View style={tw`-mb-1.5 mt-2 gap-2`}>
-        <Divider />
-        <FigureRow figures={figures} />
-      </View>
+      <HeroFooter figures={figures} />
     </HeroCard>
   );
 }

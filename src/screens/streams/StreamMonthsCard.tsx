@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { AppText } from '../../components/primitives/AppText';
 import { Card } from '../../components/primitives/Card';
-import { Notice } from '../../components/primitives/Notice';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { CHART_MONTH_COUNTS } from '../../modules/entitlements/limits';
@@ -21,7 +20,7 @@ export function StreamMonthsCard({
 }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const { formatMoney } = useNumberFormatter();
   const { formatMonth } = useDateFormatter();
   const maxAmountMinor = Math.max(1, ...months.map(({ amountMinor }) => amountMinor));
@@ -61,14 +60,7 @@ export function StreamMonthsCard({
         );
       })}
       {months.length < PREMIUM_MONTH_COUNT && (
-        <Notice
-          icon="lock-closed-outline"
-          message={t('streams.detail.moreMonths')}
-          action={{
-            label: t('common.seePremium'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'cashFlow' }),
-          }}
-        />
+        <PremiumNotice reason="cashFlow" message={t('streams.detail.moreMonths')} />
       )}
     </Card>
   );

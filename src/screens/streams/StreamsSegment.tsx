@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { SegmentScrollView } from '../../components/layout/SegmentScrollView';
 import { Button } from '../../components/primitives/Button';
@@ -9,7 +10,6 @@ import { useAddStream } from '../../hooks/streams/useAddStream';
 import { useStreamSummaries } from '../../hooks/streams/useStreamSummaries';
 import { ExpectedPaymentsSection } from '../expectedPayments/ExpectedPaymentsSection';
 import { StreamCard } from './StreamCard';
-import { StreamLimitNotice } from './StreamLimitNotice';
 import { StreamRow } from './StreamRow';
 
 export function StreamsSegment(): ReactElement {
@@ -31,7 +31,9 @@ export function StreamsSegment(): ReactElement {
           <Button label={t('streams.add')} onPress={addStream} />
         </EmptyState>
       )}
-      {active.some(({ access }) => access === 'readOnly') && <StreamLimitNotice />}
+      {active.some(({ access }) => access === 'readOnly') && (
+        <PremiumNotice reason="streams" message={t('streams.limitNotice')} />
+      )}
       {active.map(summary => (
         <StreamCard key={summary.stream.id} summary={summary} />
       ))}

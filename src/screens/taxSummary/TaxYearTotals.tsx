@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FigureRow } from '../../components/domain/FigureRow';
 import { HeroAmount } from '../../components/domain/HeroAmount';
 import { HeroCard } from '../../components/domain/HeroCard';
-import { Divider } from '../../components/primitives/Divider';
+import { HeroFooter } from '../../components/domain/HeroFooter';
 import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import type { TaxYearSummary } from '../../modules/reports/taxYear';
-import { useTheme } from '../../theme/theme';
 
 const SECONDARY_FIGURES = ['spending', 'leftOver'] as const;
 const TAX_ROWS = [
@@ -19,7 +16,6 @@ const TAX_ROWS = [
 ] as const;
 
 export function TaxYearTotals({ summary }: { summary: TaxYearSummary }): ReactElement {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatMoney } = useNumberFormatter();
   const showBreakdown = useShowBreakdown();
@@ -31,17 +27,14 @@ export function TaxYearTotals({ summary }: { summary: TaxYearSummary }): ReactEl
         figureText={formatMoney(summary.income.result)}
         onShowBreakdown={() => showBreakdown(summary.income)}
       >
-        <View style={tw`-mb-1.5 mt-2 gap-2`}>
-          <Divider />
-          <FigureRow
-            figures={SECONDARY_FIGURES.map(name => ({
-              label: t(`taxSummary.${name}`),
-              value: formatMoney(summary[name].result),
-              valueColor: summary[name].result < 0 ? 'negative' : undefined,
-              onPress: () => showBreakdown(summary[name]),
-            }))}
-          />
-        </View>
+        <HeroFooter
+          figures={SECONDARY_FIGURES.map(name => ({
+            label: t(`taxSummary.${name}`),
+            value: formatMoney(summary[name].result),
+            valueColor: summary[name].result < 0 ? 'negative' : undefined,
+            onPress: () => showBreakdown(summary[name]),
+          }))}
+        />
       </HeroCard>
       <ListCard>
         {TAX_ROWS.map(({ name, icon }) => (

@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PaywallReason } from '../../modules/entitlements/paywallReason';
 import { Notice } from '../primitives/Notice';
 
-/** Goes beside a list of which the free plan hides a part. */
-export function HistoryLockNotice({ message }: { message: string }): ReactElement {
+interface PremiumNoticeProps {
+  reason: PaywallReason;
+  message: string;
+}
+
+/** Says what the free plan hides or locks, with a link to the Paywall. */
+export function PremiumNotice({ reason, message }: PremiumNoticeProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,7 +19,7 @@ export function HistoryLockNotice({ message }: { message: string }): ReactElemen
       message={message}
       action={{
         label: t('common.seePremium'),
-        onPress: () => navigation.navigate('Paywall', { reason: 'history' }),
+        onPress: () => navigation.navigate('Paywall', { reason }),
       }}
     />
   );

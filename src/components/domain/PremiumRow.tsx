@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/primitives/Badge';
-import { ListRow, type ListRowProps } from '../../components/primitives/ListRow';
 import { usePlanLimits } from '../../hooks/account/usePlan';
 import type { PremiumFeature } from '../../modules/entitlements/paywallReason';
+import { Badge } from '../primitives/Badge';
+import { ListRow, type ListRowProps } from '../primitives/ListRow';
 
 interface PremiumRowProps extends ListRowProps {
   feature: PremiumFeature;

@@ -8,6 +8,18 @@ const { ports, portOffset, workingDirectory } = getStack();
 const previewUrl = `http://${LOOPBACK_HOST}:${ports.preview}`;
 const viteOptions = `--config dev/preview/vite.config.mts --outDir "${join(workingDirectory, 'preview')}"`;
 
+export const PREVIEW_SERVER = {
+  command: [
+    `vite build ${viteOptions} --emptyOutDir --logLevel error`,
+    `vite preview ${viteOptions} --host ${LOOPBACK_HOST} --port ${ports.preview} --strictPort`,
+  ].join(' && '),
+  url: previewUrl,
+  env: { VITE_PORT_OFFSET: String(portOffset) },
+  // Lets `npx playwright test` use the preview of a running `npm run dev`.
+  reuseExistingServer: true,
+  timeout: 180_000,
+};
+
 export default defineConfig({
   testDir: '__tests__/e2e',
   testMatch: '*.spec.ts',
@@ -33,15 +45,5 @@ export default defineConfig({
       ],
     },
   },
-  webServer: {
-    command: [
-      `vite build ${viteOptions} --emptyOutDir --logLevel error`,
-      `vite preview ${viteOptions} --host ${LOOPBACK_HOST} --port ${ports.preview} --strictPort`,
-    ].join(' && '),
-    url: previewUrl,
-    env: { VITE_PORT_OFFSET: String(portOffset) },
-    // Lets `npx playwright test` use the preview of a running `npm run dev`.
-    reuseExistingServer: true,
-    timeout: 180_000,
-  },
+  webServer: PREVIEW_SERVER,
 });

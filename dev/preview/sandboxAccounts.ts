@@ -2,6 +2,8 @@ import { completeOnboarding } from '../../src/modules/actions/settings';
 import type { IsoDate } from '../../src/modules/dates/types';
 import type { AccountStore } from '../../src/store/account/types';
 import { createDemoRecords } from '../demo/createDemoRecords';
+import { fillExtremeAccount } from '../demo/extremeAccount';
+import { fillOverspentAccount } from '../demo/overspentAccount';
 import { LEDGER_SHAPES } from '../largeLedger/ledgerShapes';
 import { seedLargeLedger } from '../largeLedger/seedLargeLedger';
 
@@ -43,6 +45,8 @@ export const SANDBOX_ACCOUNTS: Record<string, SandboxAccount> = {
     isPremium: true,
     fillStore: (store, today) => store.commit(createDemoRecords('premium', today).writes),
   },
+  overspent: { isPremium: false, fillStore: fillOverspentAccount },
+  extreme: { isPremium: true, fillStore: fillExtremeAccount },
   entries5000: createLargeAccount(5_000),
   entries50000: createLargeAccount(50_000),
 };

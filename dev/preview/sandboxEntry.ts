@@ -1,7 +1,8 @@
 /**
  * The app on an in-memory backend, for screenshots, accessibility scans and timings. It needs no
  * emulator and forgets everything on reload. `?account=` names one of `SANDBOX_ACCOUNTS`; without it
- * the app starts signed out. The colour scheme and the language follow the browser.
+ * the app starts signed out. `?now=` stops the clock at an ISO time. The colour scheme and the
+ * language follow the browser.
  */
 import { toIsoDate } from '../../src/modules/dates/days';
 import { DEFAULT_SETTINGS } from '../../src/modules/records/settings';
@@ -16,9 +17,12 @@ declare global {
   }
 }
 
+const parameters = new URLSearchParams(location.search);
+const fixedTime = parameters.get('now');
+const clock = { getNow: () => new Date(fixedTime ?? Date.now()) };
 const locale = getBrowserLocale();
-const environment = createMemoryEnvironment({ clock: { getNow: () => new Date() }, locale });
-const account = SANDBOX_ACCOUNTS[new URLSearchParams(location.search).get('account') ?? ''];
+const environment = createMemoryEnvironment({ clock, locale });
+const account = SANDBOX_ACCOUNTS[parameters.get('account') ?? ''];
 
 if (account) {
   await environment.seedAccount({
@@ -27,7 +31,7 @@ if (account) {
     fillStore: store =>
       account.fillStore(
         store,
-        toIsoDate(new Date()),
+        toIsoDate(clock.getNow()),
         locale.currencies[0] ?? DEFAULT_SETTINGS.currency,
       ),
   });

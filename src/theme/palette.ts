@@ -34,13 +34,13 @@ const lightPalette: Palette = {
   scrim: '#1A1C2E',
   foreground: '#1A1C2E',
   foregroundSecondary: '#344054',
-  foregroundMuted: '#5D6679',
+  foregroundMuted: '#596275',
   brand: '#5B21B6',
   brandText: '#5B21B6',
   onBrand: '#FFFFFF',
   destructive: '#C81E1E',
-  positive: '#047857',
-  negative: '#C81E1E',
+  positive: '#046F50',
+  negative: '#BE1A1A',
   tax: '#A8500A',
   emergency: '#0369A1',
   bill: '#A21CAF',
@@ -48,5 +48,8 @@ const lightPalette: Palette = {
   orange: '#C2410C',
   rose: '#BE123C',
 };
+
+/** The opacity at the centre of each background glow. */
+export const GLOW_OPACITIES: Record<ColorScheme, number> = { dark: 0.22, light: 0.1 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { dark: darkPalette, light: lightPalette };

@@ -1,13 +1,14 @@
 import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { GLOW_OPACITIES } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 
 /** The two glows behind every screen. */
 export const Background = memo(function Background(): ReactElement {
   const { tw, colors, scheme } = useTheme();
   const idPrefix = useId();
-  const opacity = scheme === 'dark' ? 0.22 : 0.11;
+  const opacity = GLOW_OPACITIES[scheme];
   const glows = [
     { id: `${idPrefix}top`, color: colors.positive, cx: '100%', cy: '0%' },
     { id: `${idPrefix}bottom`, color: colors.brand, cx: '0%', cy: '80%' },

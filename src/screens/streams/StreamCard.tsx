@@ -34,7 +34,9 @@ export function StreamCard({ summary }: { summary: StreamSummary }): ReactElemen
     <Card style={tw`px-0 py-1`}>
       <StreamRow summary={summary} />
       {maxAmountMinor > 0 && (
+        // The row above is the button for screen readers, so this one is read as a picture.
         <Touchable
+          role="img"
           aria-label={t('streams.chart', { months: monthTexts.join(', ') })}
           onPress={() => navigation.navigate('StreamDetail', { streamId: stream.id })}
           style={tw`flex-row items-end gap-1.5 px-4 pb-2`}

@@ -1,0 +1,39 @@
+// `npm run screenshots` writes screenshots/<language>-<scheme>-<width>/<account>/<scene>.png and
+// docs/images/. To filter by variant, sequence or account: npm run screenshots -- -g 'hi-dark.*settings'
+import { join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+import e2eConfig, { PREVIEW_SERVER } from '../../playwright.config';
+import { ROOT_DIRECTORY } from '../server/stack';
+
+const LOCALES = { en: 'en-US', 'pt-BR': 'pt-BR', hi: 'hi-IN' };
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+
+const variants = Object.entries(LOCALES).flatMap(([language, locale]) =>
+  COLOR_SCHEMES.flatMap(colorScheme =>
+    [LARGE_PHONE, SMALL_PHONE].map(viewport => ({
+      name: `${language}-${colorScheme}-${viewport.width}`,
+      testMatch: 'screenshots.spec.ts',
+      use: { locale, colorScheme, viewport },
+    })),
+  ),
+);
+
+export default defineConfig({
+  ...e2eConfig,
+  testDir: '.',
+  outputDir: join(ROOT_DIRECTORY, 'test-results', 'screenshots'),
+  fullyParallel: true,
+  timeout: 300_000,
+  use: { ...e2eConfig.use, actionTimeout: 20_000, contextOptions: { reducedMotion: 'reduce' } },
+  webServer: { ...PREVIEW_SERVER, cwd: ROOT_DIRECTORY },
+  projects: [
+    ...variants,
+    {
+      name: 'readme',
+      testMatch: 'readmeImages.spec.ts',
+      use: { colorScheme: 'dark', viewport: LARGE_PHONE },
+    },
+  ],
+});

@@ -2,10 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { saveBill } from '../../modules/actions/bills';
+import { isOverdueAfterSave, saveBill } from '../../modules/actions/bills';
 import { getNextDueDate } from '../../modules/bills/occurrences';
-import { getDayOfMonth } from '../../modules/dates/days';
-import { getMonth } from '../../modules/dates/months';
 import { createBillSchema, type BillDraft, type BillValues } from '../../modules/forms/billSchemas';
 import type { Bill } from '../../modules/records/types';
 import { useLedger } from '../account/useAccount';
@@ -55,21 +53,10 @@ export function useBillForm(billId: string | undefined): BillFormState {
   const closeForm = useFormExit(form.formState.isDirty);
   const [dueDate, repeat] = useWatch({ control: form.control, name: ['dueDate', 'repeat'] });
 
-  function isOverdueAfterSave(): boolean {
-    const firstMonth = getMonth(dueDate);
-    if (repeat === 'monthly') {
-      const anchorDay = getDayOfMonth(dueDate);
-      return getNextDueDate(ledger, { id, dueDate, firstMonth, anchorDay, repeat }) < today;
-    }
-    // A one-off bill keeps its paid state when its date moves.
-    const paymentMonth = stored?.repeat === 'none' ? stored.firstMonth : firstMonth;
-    return dueDate < today && !ledger.getBillPayments(id).has(paymentMonth);
-  }
-
   return {
     stored,
     form,
-    isOverdue: isOverdueAfterSave(),
+    isOverdue: isOverdueAfterSave(ledger, { id, dueDate, repeat }, today),
     saveAndClose: form.handleSubmit(draft => {
       if (!commit(latest => saveBill(latest, { id, ...draft }))) return;
       showToast(t('bills.form.saved'));

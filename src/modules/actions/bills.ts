@@ -1,6 +1,7 @@
-import { getOccurrence } from '../bills/occurrences';
+import { getNextDueDate, getOccurrence } from '../bills/occurrences';
 import { getDayOfMonth } from '../dates/days';
 import { addMonths, getDateInMonth, getMonth } from '../dates/months';
+import type { IsoDate } from '../dates/types';
 import type { Ledger } from '../ledger/types';
 import type { Bill, RecordWrite } from '../records/types';
 import { writeBillLink } from './billPayments';
@@ -9,9 +10,11 @@ import type { RecordInput } from './records';
 /** When editing, `dueDate` starts as `getNextDueDate`, not as the stored first due date. */
 export type BillInput = Omit<RecordInput<'bills'>, 'firstMonth' | 'anchorDay'>;
 
+type ScheduleInput = Pick<BillInput, 'id' | 'dueDate' | 'repeat'>;
+
 function resolveSchedule(
   ledger: Ledger,
-  { id, dueDate, repeat }: BillInput,
+  { id, dueDate, repeat }: ScheduleInput,
   stored: Bill | undefined,
 ): Pick<Bill, 'dueDate' | 'firstMonth' | 'anchorDay'> {
   if (repeat === 'none' && stored?.repeat === 'none')
@@ -40,6 +43,15 @@ function relinkOneOffPayments(ledger: Ledger, stored: Bill, { repeat }: BillInpu
   return getOccurrence(ledger, stored, stored.firstMonth).expenses.map(expense =>
     writeBillLink(expense, { billId: stored.id, billMonth }),
   );
+}
+
+/** Whether saving `input` would leave an unpaid occurrence before `today`. */
+export function isOverdueAfterSave(ledger: Ledger, input: ScheduleInput, today: IsoDate): boolean {
+  const stored = ledger.bills.find(bill => bill.id === input.id);
+  const bill = { ...input, ...resolveSchedule(ledger, input, stored) };
+  const isPaidOneOff =
+    bill.repeat === 'none' && ledger.getBillPayments(bill.id).has(bill.firstMonth);
+  return !isPaidOneOff && getNextDueDate(ledger, bill) < today;
 }
 
 /** Moving a monthly bill's `dueDate` forward skips the unpaid months before it. */

@@ -14,8 +14,10 @@ import {
 export interface BillGroups {
   /** Earliest first. */
   overdue: BillOccurrence[];
-  /** Earliest first: all that Safe to Spend deducts, and the next occurrence of each bill. */
+  /** Earliest first: those that Safe to Spend deducts and that are not overdue. */
   upcoming: BillOccurrence[];
+  /** Earliest first: the next occurrence of each bill, if it is due after `getBillWindowEnd`. */
+  later: BillOccurrence[];
   /** Latest first: those due in the last 30 days or later, and the latest of each bill. */
   paid: BillOccurrence[];
 }
@@ -55,14 +57,15 @@ function listRecentlyPaid(ledger: Ledger, bill: Bill, startDate: IsoDate): BillO
 export function groupBillOccurrences(ledger: Ledger, today: IsoDate): BillGroups {
   const windowEnd = getBillWindowEnd(today);
   const deducted = listUnpaidOccurrences(ledger, windowEnd);
-  const afterWindow = ledger.bills
+  const later = ledger.bills
     .flatMap(bill => listNextOccurrence(ledger, bill, today))
     .filter(({ dueDate }) => dueDate > windowEnd)
     .sort(compareOccurrences);
   const paidStartDate = getWindowStart(today, BILL_WINDOW_DAYS);
   return {
     overdue: deducted.filter(({ dueDate }) => dueDate < today),
-    upcoming: [...deducted.filter(({ dueDate }) => dueDate >= today), ...afterWindow],
+    upcoming: deducted.filter(({ dueDate }) => dueDate >= today),
+    later,
     paid: ledger.bills
       .flatMap(bill => listRecentlyPaid(ledger, bill, paidStartDate))
       .sort((first, second) => compareOccurrences(second, first)),

@@ -4,7 +4,7 @@ import { addDays } from '../../src/modules/dates/days';
 import { calculateEmergencyFund } from '../../src/modules/figures/emergencyFund';
 import { calculateRunway } from '../../src/modules/figures/runway';
 import { calculateSafeToSpend } from '../../src/modules/figures/safeToSpend';
-import { listPendingPayments } from '../../src/modules/ledger/expectedPayments';
+import { listOutstandingPayments } from '../../src/modules/ledger/expectedPayments';
 import { createTestStore } from '../support/createTestStore';
 
 // A tax deadline, a rent day, and days five before a 31st and before a leap day.
@@ -48,7 +48,7 @@ describe.each([
     });
 
     test('one expected payment is late', () => {
-      expect(listPendingPayments(ledger, today).filter(({ isLate }) => isLate)).toHaveLength(1);
+      expect(listOutstandingPayments(ledger, today).filter(({ isLate }) => isLate)).toHaveLength(1);
     });
   });
 

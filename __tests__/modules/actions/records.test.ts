@@ -3,7 +3,7 @@ import { updateSettings } from '../../../src/modules/actions/settings';
 import { deleteStream, setStreamArchived } from '../../../src/modules/actions/streams';
 import {
   getArrivalEntryId,
-  listPendingPayments,
+  listOutstandingPayments,
 } from '../../../src/modules/ledger/expectedPayments';
 import {
   findCategory,
@@ -108,14 +108,14 @@ describe('expected payments', () => {
     [TODAY, false],
     ['2026-03-16', true],
   ])('on %s has isLate %p', (today, isLate) => {
-    expect(listPendingPayments(createOwedAccount().ledger, today)).toMatchObject([{ isLate }]);
+    expect(listOutstandingPayments(createOwedAccount().ledger, today)).toMatchObject([{ isLate }]);
   });
 
   it('stops being pending while its arrival entry is live', () => {
     const account = createOwedAccount();
     const { id } = account.savePayment(700_00, { id: getArrivalEntryId('invoice') });
-    expect(listPendingPayments(account.ledger, TODAY)).toHaveLength(0);
+    expect(listOutstandingPayments(account.ledger, TODAY)).toHaveLength(0);
     account.commit(deleteRecord('entries', id));
-    expect(listPendingPayments(account.ledger, TODAY)).toHaveLength(1);
+    expect(listOutstandingPayments(account.ledger, TODAY)).toHaveLength(1);
   });
 });

@@ -6,7 +6,7 @@ import { useToday } from '../../hooks/app/useToday';
 import { useDeleteExpectedPayment } from '../../hooks/expectedPayments/useDeleteExpectedPayment';
 import { useDescribeExpectedPayment } from '../../hooks/expectedPayments/useDescribeExpectedPayment';
 import { countDaysBetween } from '../../modules/dates/days';
-import type { PendingPayment } from '../../modules/ledger/expectedPayments';
+import type { OutstandingPayment } from '../../modules/ledger/expectedPayments';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
@@ -17,7 +17,7 @@ import { RecordRow } from './RecordRow';
 export const ExpectedPaymentRow = memo(function ExpectedPaymentRow({
   payment,
 }: {
-  payment: PendingPayment;
+  payment: OutstandingPayment;
 }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();

@@ -33,8 +33,8 @@ export function HeroCard({
           {label}
         </AppText>
         <TextLink
-          label={t('common.seeWorking')}
-          accessibilityLabel={t('common.seeWorkingFor', { figure: label })}
+          label={t('common.showBreakdown')}
+          accessibilityLabel={t('common.showBreakdownFor', { figure: label })}
           onPress={onShowBreakdown}
         />
       </View>

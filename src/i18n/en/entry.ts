@@ -20,7 +20,7 @@ export const entry = {
   hourlyAmount: '{{hours}} h × {{rate}} = {{amount}}',
   noTax: 'No tax on this one',
   noTaxHint: 'A gift, a loan, or tax already withheld.',
-  whereItGoes: 'Where it goes',
+  allocationTitle: 'Where it goes',
   safeToSpendAfter: 'Safe to Spend after this',
   smartTaxFallback: 'Smart Tax has no rate for this currency and date, so your own rate applies.',
   hiddenNotice:

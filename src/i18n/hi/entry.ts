@@ -22,7 +22,7 @@ export const entry: typeof en.entry = {
   hourlyAmount: '{{hours}} घं. × {{rate}} = {{amount}}',
   noTax: 'इस पर टैक्स नहीं',
   noTaxHint: 'गिफ़्ट, उधार, या टैक्स पहले ही कट चुका है।',
-  whereItGoes: 'पैसा कहाँ जाएगा',
+  allocationTitle: 'पैसा कहाँ जाएगा',
   safeToSpendAfter: 'इसके बाद खर्च लायक रकम',
   smartTaxFallback: 'स्मार्ट टैक्स में इस करेंसी और तारीख का रेट नहीं है, इसलिए आपका रेट लगेगा।',
   hiddenNotice:

@@ -22,7 +22,7 @@ export const entry: typeof en.entry = {
   hourlyAmount: '{{hours}} h × {{rate}} = {{amount}}',
   noTax: 'Sem imposto neste',
   noTaxHint: 'Presente, empréstimo ou imposto já retido.',
-  whereItGoes: 'Para onde vai',
+  allocationTitle: 'Para onde vai',
   safeToSpendAfter: 'Livre para Gastar depois',
   smartTaxFallback:
     'O Imposto Inteligente não tem alíquota para esta moeda e data, então vale a sua.',

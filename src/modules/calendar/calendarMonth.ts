@@ -4,7 +4,7 @@ import type { IsoDate, IsoMonth } from '../dates/types';
 import type { PlanLimits } from '../entitlements/limits';
 import type { MoneyFlow } from '../history/historyPage';
 import { listNonEntryRecords, sumReleases, type NonEntryRecord } from '../history/nonEntryRecords';
-import { listPendingPayments, type PendingPayment } from '../ledger/expectedPayments';
+import { listOutstandingPayments, type OutstandingPayment } from '../ledger/expectedPayments';
 import type { Ledger } from '../ledger/types';
 
 export const DAY_MARKS = ['payday', 'spending', 'bill', 'expected', 'late', 'adjustment'] as const;
@@ -16,7 +16,7 @@ export interface CalendarDay extends MoneyFlow {
   isHidden: boolean;
   nonEntries: readonly NonEntryRecord[];
   bills: readonly BillOccurrence[];
-  expectedPayments: readonly PendingPayment[];
+  expectedPayments: readonly OutstandingPayment[];
 }
 
 /** Every day of `month`, ascending. Totals come from the index: only bills' expenses are read. */
@@ -29,7 +29,7 @@ export function buildCalendarMonth(
   const isShown = (date: IsoDate): boolean => date.startsWith(month) && !isDateHidden(date);
   const summaries = ledger.getDays(month).filter(({ date }) => isShown(date));
   const nonEntries = listNonEntryRecords(ledger).filter(({ record }) => isShown(record.date));
-  const payments = listPendingPayments(ledger, today).filter(({ date }) => isShown(date));
+  const payments = listOutstandingPayments(ledger, today).filter(({ date }) => isShown(date));
   const bills = listOccurrences(ledger, getMonthStart(month), getMonthEnd(month)).filter(
     ({ dueDate, expenses }) => isShown(dueDate) && !expenses.some(({ date }) => isDateHidden(date)),
   );

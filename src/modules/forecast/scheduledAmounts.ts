@@ -3,7 +3,7 @@ import { createMoneyTerm, createNestedTerm } from '../breakdown/terms';
 import type { Term } from '../breakdown/types';
 import { countDaysBetween } from '../dates/days';
 import type { IsoDate } from '../dates/types';
-import { listPendingPayments } from '../ledger/expectedPayments';
+import { listOutstandingPayments } from '../ledger/expectedPayments';
 import { findStream } from '../ledger/lookups';
 import type { Ledger } from '../ledger/types';
 import { allocatePayment, calculateTakeHome } from '../reserves/allocation';
@@ -38,7 +38,7 @@ export function listScheduledPayments(
   endDate: IsoDate,
   taxContext: TaxContext,
 ): ScheduledAmount[] {
-  const payments = listPendingPayments(ledger, today).filter(
+  const payments = listOutstandingPayments(ledger, today).filter(
     ({ isLate, date }) => !isLate && date <= endDate,
   );
   if (payments.length === 0) return [];

@@ -3,7 +3,7 @@ import type { IsoDate } from '../dates/types';
 import type { ExpectedPayment } from '../records/types';
 import type { Ledger } from './types';
 
-export interface PendingPayment extends ExpectedPayment {
+export interface OutstandingPayment extends ExpectedPayment {
   isLate: boolean;
 }
 
@@ -13,7 +13,7 @@ export function getArrivalEntryId(expectedPaymentId: string): string {
 }
 
 /** The expected payments that have not arrived, earliest first. */
-export function listPendingPayments(ledger: Ledger, today: IsoDate): PendingPayment[] {
+export function listOutstandingPayments(ledger: Ledger, today: IsoDate): OutstandingPayment[] {
   return ledger.expectedPayments
     .filter(({ id }) => !ledger.getEntry(getArrivalEntryId(id)))
     .map(payment => ({ ...payment, isLate: payment.date < today }))

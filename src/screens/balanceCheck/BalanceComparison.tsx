@@ -34,7 +34,7 @@ export function BalanceComparison({
       <ListRow
         {...RESERVE_STYLES.balance}
         title={t('reserves.balanceCheck.calculated')}
-        subtitle={t('common.seeWorking')}
+        subtitle={t('common.showBreakdown')}
         value={formatMoney(balance.result)}
         onPress={() => showBreakdown(balance)}
       />

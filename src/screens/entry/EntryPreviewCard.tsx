@@ -38,7 +38,7 @@ export function EntryPreviewCard({ id, form, isNew }: EntryPreviewCardProps): Re
     <Card style={tw`py-1`}>
       {allocation && (
         <View style={tw`gap-2 pt-3`}>
-          <AppText variant="row">{t('entry.whereItGoes')}</AppText>
+          <AppText variant="row">{t('entry.allocationTitle')}</AppText>
           <AllocationSummary
             takeHomeMinor={allocation.takeHome.result}
             allocation={allocation}

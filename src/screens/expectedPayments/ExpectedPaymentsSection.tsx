@@ -6,7 +6,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { AppText } from '../../components/primitives/AppText';
 import { Card } from '../../components/primitives/Card';
 import { PagedListCard } from '../../components/primitives/PagedListCard';
-import { usePendingPayments } from '../../hooks/expectedPayments/usePendingPayments';
+import { useOutstandingPayments } from '../../hooks/expectedPayments/useOutstandingPayments';
 
 interface ExpectedPaymentsSectionProps {
   /** Limits the list to this stream, and presets it on a new payment. */
@@ -20,7 +20,7 @@ export function ExpectedPaymentsSection({
 }: ExpectedPaymentsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const payments = usePendingPayments(streamId);
+  const payments = useOutstandingPayments(streamId);
   if (payments.length === 0 && !canAdd) return null;
 
   const addAction = {

@@ -31,8 +31,8 @@ export function SalaryCard({ safeToSpend }: { safeToSpend: Figure }): ReactEleme
 
   const breakdownLink = (
     <TextLink
-      label={t('common.seeWorking')}
-      accessibilityLabel={t('common.seeWorkingFor', { figure: title })}
+      label={t('common.showBreakdown')}
+      accessibilityLabel={t('common.showBreakdownFor', { figure: title })}
       onPress={() => showBreakdown(result.salary)}
     />
   );

@@ -18,7 +18,7 @@ export const bills: typeof en.bills = {
     soon_one: '{{count, number}} दिन में',
     soon_other: '{{count, number}} दिन में',
     paid: '{{date}} को भरा',
-    monthly: 'हर महीने',
+    monthly: 'मासिक',
   },
   paidToggle: 'भर दिया: {{name}}, ड्यू डेट {{date}}',
   form: {

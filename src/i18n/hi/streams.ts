@@ -10,7 +10,7 @@ export const streams: typeof en.streams = {
   thisMonthCaption: 'इस महीने',
   hourlyRate: '{{rate}} प्रति घंटा',
   hourlyRateShort: '{{rate}}/घं.',
-  lastPaid: 'पिछला पेमेंट {{date}}',
+  lastPaid: 'पिछला: {{date}}',
   neverPaid: 'अभी कोई पेमेंट नहीं',
   chart: 'हर महीने के पेमेंट: {{months}}',
   archived: 'आर्काइव',

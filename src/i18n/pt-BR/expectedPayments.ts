@@ -7,7 +7,7 @@ export const expectedPayments: typeof en.expectedPayments = {
   empty: 'Emitiu uma nota ou espera um repasse? Anote aqui e veja quando atrasar.',
   notCounted: 'Só entra no Livre para Gastar quando o dinheiro cair.',
   untitled: 'Recebimento previsto',
-  expectedOn: 'Previsto para {{date}}',
+  expectedOn: 'Para {{date}}',
   expectedToday: 'Previsto para hoje',
   late_one: '{{count, number}} dia de atraso',
   late_other: '{{count, number}} dias de atraso',

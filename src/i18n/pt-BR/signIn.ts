@@ -1,7 +1,7 @@
 import type * as en from '../en/signIn';
 
 export const signIn: typeof en.signIn = {
-  headline: 'Renda variável.\nUm número certo.',
+  headline: 'Renda incerta.\nUm número certo.',
   intro:
     'Saiba quanto está livre para gastar depois de contas, impostos e reserva. Sem conectar seu banco.',
   email: 'E-mail',

@@ -42,3 +42,12 @@ test('a Hindi heading has a weight, no letter spacing and room for vowel signs',
   expect(style.fontFamily).toBeUndefined();
   expect(style.lineHeight).toBeGreaterThanOrEqual(style.fontSize * 1.5);
 });
+
+test('the runway on Home follows Hindi word order', async () => {
+  await renderApp({
+    locale: HINDI_DEVICE,
+    seed: account => account.saveExpense(100_00, { date: '2026-02-14' }),
+  });
+
+  expect(screen.getByText('करीब 270 दिन चलेगी')).toBeOnTheScreen();
+});

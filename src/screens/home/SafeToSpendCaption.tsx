@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/primitives/AppText';
 import { Touchable } from '../../components/primitives/Touchable';
@@ -38,10 +38,11 @@ export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): React
       {runway.result !== null && (
         <Touchable onPress={() => showBreakdown(runway)} style={tw`-my-3 justify-center`}>
           <AppText variant="detail" color="foregroundMuted">
-            {t('home.lasts')}{' '}
-            <AppText variant="link" color="positive">
-              {t('common.days', { count: runway.result })}
-            </AppText>
+            <Trans
+              i18nKey="home.lasts"
+              count={runway.result}
+              components={{ days: <AppText variant="link" color="positive" /> }}
+            />
           </AppText>
         </Touchable>
       )}

@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '../../src/modules/dates/days';
+import { MOTION_DURATION_MS } from '../../src/theme/theme';
 import { TODAY } from '../support/createTestAccount';
 import { flushAsyncWork, renderApp } from '../support/renderApp';
 import { expectFigure, expectRow, pressControl } from '../support/userActions';
+
+/** `toBeVisible` reads only the style before the fade: under Jest, Reanimated keeps its own copy. */
+function expectVisibleDialog(title) {
+  let fadingView = screen.getByText(title);
+  while (!fadingView.props.jestAnimatedStyle) fadingView = fadingView.parent;
+  expect(fadingView).toHaveAnimatedStyle({ opacity: 1 });
+}
 
 test('acceptance 7: deleting asks first, then removes the entry from Home and Calendar', async () => {
   await renderApp({ seed: account => account.saveExpense(40_00, { categoryId: 'groceries' }) });
@@ -10,7 +18,8 @@ test('acceptance 7: deleting asks first, then removes the entry from Home and Ca
   await pressControl('Groceries');
 
   await pressControl('Delete');
-  expect(screen.getByText('Delete Groceries, $40.00?')).toBeVisible();
+  await flushAsyncWork(MOTION_DURATION_MS);
+  expectVisibleDialog('Delete Groceries, $40.00?');
   await pressControl('Delete');
 
   expect(screen.getByRole('radio', { name: 'Sunday, March 15, today' })).toBeChecked();

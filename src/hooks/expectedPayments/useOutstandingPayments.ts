@@ -12,7 +12,9 @@ export function useOutstandingPayments(streamId?: string): OutstandingPayment[] 
   const today = useToday();
   return useMemo(
     () =>
-      listOutstandingPayments(ledger, today).filter(
+      listOutstandingPayments(
+        ledger,
+        today,
         payment => streamId === undefined || payment.streamId === streamId,
       ),
     [ledger, today, streamId],

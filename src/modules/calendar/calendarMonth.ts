@@ -29,7 +29,7 @@ export function buildCalendarMonth(
   const isShown = (date: IsoDate): boolean => date.startsWith(month) && !isDateHidden(date);
   const summaries = ledger.getDays(month).filter(({ date }) => isShown(date));
   const nonEntries = listNonEntryRecords(ledger).filter(({ record }) => isShown(record.date));
-  const payments = listOutstandingPayments(ledger, today).filter(({ date }) => isShown(date));
+  const payments = listOutstandingPayments(ledger, today, ({ date }) => isShown(date));
   const bills = listOccurrences(ledger, getMonthStart(month), getMonthEnd(month)).filter(
     ({ dueDate, expenses }) => isShown(dueDate) && !expenses.some(({ date }) => isDateHidden(date)),
   );

@@ -38,8 +38,10 @@ export function listScheduledPayments(
   endDate: IsoDate,
   taxContext: TaxContext,
 ): ScheduledAmount[] {
-  const payments = listOutstandingPayments(ledger, today).filter(
-    ({ isLate, date }) => !isLate && date <= endDate,
+  const payments = listOutstandingPayments(
+    ledger,
+    today,
+    ({ date }) => date >= today && date <= endDate,
   );
   if (payments.length === 0) return [];
 

@@ -12,10 +12,17 @@ export function getArrivalEntryId(expectedPaymentId: string): string {
   return `expected-${expectedPaymentId}`;
 }
 
-/** The expected payments that have not arrived, earliest first. */
-export function listOutstandingPayments(ledger: Ledger, today: IsoDate): OutstandingPayment[] {
+/**
+ * The expected payments that have not arrived, earliest first. `isMatch` is applied before the
+ * arrival check, which reads one entry for each payment.
+ */
+export function listOutstandingPayments(
+  ledger: Ledger,
+  today: IsoDate,
+  isMatch: (payment: ExpectedPayment) => boolean = () => true,
+): OutstandingPayment[] {
   return ledger.expectedPayments
-    .filter(({ id }) => !ledger.getEntry(getArrivalEntryId(id)))
+    .filter(payment => isMatch(payment) && !ledger.getEntry(getArrivalEntryId(payment.id)))
     .map(payment => ({ ...payment, isLate: payment.date < today }))
     .sort((first, second) => compareDates(first.date, second.date));
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountState } from '../../hooks/account/useAccount';
 import { useCreatedRecord } from '../../hooks/forms/useCreatedRecord';
@@ -14,7 +14,10 @@ interface CategoryFieldProps {
 }
 
 /** Chooses a category or none, or creates one. */
-export function CategoryField({ value, onChange }: CategoryFieldProps): ReactElement {
+export const CategoryField = memo(function CategoryField({
+  value,
+  onChange,
+}: CategoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = useAccountState(({ ledger }) => ledger.categories);
@@ -38,4 +41,4 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactEle
       />
     </ChipField>
   );
-}
+});

@@ -8,10 +8,16 @@ import { useAccount } from '../account/useAccount';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import type { EntryForm } from './useEntryForm';
 
+export interface HourlyProduct {
+  amountText: string;
+  /** "3.5 h × $40.00 = $140.00" */
+  caption: string;
+}
+
 interface HourlyPayment {
   hasHoursField: boolean;
-  /** "3.5 h × $40.00 = $140.00", while the amount is that product. */
-  caption: string | undefined;
+  /** The hours times the stream's rate; null without either. */
+  product: HourlyProduct | null;
   changeHours(text: string): void;
   changeStream(streamId: string | null): void;
   changeType(type: EntryType): void;
@@ -27,9 +33,9 @@ export function useHourlyPayment({
   const { t } = useTranslation();
   const { store } = useAccount();
   const { currency, formatMoney, formatAmountInput, formatHundredths } = useNumberFormatter();
-  const [type, amount, hours, streamId] = useWatch({
+  const [type, hours, streamId] = useWatch({
     control,
-    name: ['type', 'amount', 'hours', 'streamId'],
+    name: ['type', 'hours', 'streamId'],
   });
   const setOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
@@ -37,10 +43,7 @@ export function useHourlyPayment({
     return findStream(store.getLedger(), id)?.hourlyRateMinor ?? null;
   }
 
-  function calculateProduct(
-    hoursText: string,
-    id: string | null,
-  ): { amountText: string; caption: string } | null {
+  function calculateProduct(hoursText: string, id: string | null): HourlyProduct | null {
     const hoursHundredths = hoursTextSchema.safeParse(hoursText).data;
     const rateMinor = getHourlyRate(id);
     if (hoursHundredths === undefined || rateMinor === null) return null;
@@ -56,22 +59,23 @@ export function useHourlyPayment({
   }
 
   const product = calculateProduct(hours, streamId);
-  const isAmountCalculated = product?.amountText === amount;
+  const isAmountCalculated = (): boolean => product?.amountText === getValues('amount');
 
   return {
     hasHoursField: type === 'payment' && (hours !== '' || getHourlyRate(streamId) !== null),
-    caption: isAmountCalculated ? product.caption : undefined,
+    product,
     changeHours(text) {
       setValue('hours', text, setOptions);
       const nextProduct = calculateProduct(text, streamId);
       // Typing "30" passes through "3", whose amount must not stay behind.
-      if (nextProduct || isAmountCalculated)
+      if (nextProduct || isAmountCalculated())
         setValue('amount', nextProduct?.amountText ?? '', setOptions);
     },
     changeStream(id) {
       setValue('streamId', id, setOptions);
       const nextProduct = calculateProduct(getValues('hours'), id);
-      if (nextProduct && isAmountCalculated) setValue('amount', nextProduct.amountText, setOptions);
+      if (nextProduct && isAmountCalculated())
+        setValue('amount', nextProduct.amountText, setOptions);
       if (getHourlyRate(id) === null) setValue('hours', '', setOptions);
     },
     changeType(nextType) {

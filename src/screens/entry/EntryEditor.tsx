@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountField } from '../../components/forms/AmountField';
 import { CategoryField } from '../../components/forms/CategoryField';
 import { DateField } from '../../components/forms/DateField';
-import { NoteField } from '../../components/forms/NoteField';
 import { StreamField } from '../../components/forms/StreamField';
 import { TextField } from '../../components/forms/TextField';
 import { ToggleField } from '../../components/forms/ToggleField';
@@ -17,6 +15,8 @@ import { useHourlyPayment } from '../../hooks/entry/useHourlyPayment';
 import { useTextField } from '../../hooks/forms/useTextField';
 import type { EntryFormParams } from '../../navigation/routes';
 import { useTheme } from '../../theme/theme';
+import { EntryAmountField } from './EntryAmountField';
+import { EntryNoteField } from './EntryNoteField';
 import { EntryNotices } from './EntryNotices';
 import { EntryPreviewCard } from './EntryPreviewCard';
 
@@ -38,9 +38,7 @@ export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactEl
   const { control } = form;
   const hourly = useHourlyPayment(form);
   const [type, streamId] = useWatch({ control, name: ['type', 'streamId'] });
-  const amount = useTextField(control, 'amount');
   const hours = useTextField(control, 'hours');
-  const note = useTextField(control, 'note');
   const { field: date } = useController({ control, name: 'date' });
   const { field: categoryId } = useController({ control, name: 'categoryId' });
   const { field: isTaxExempt } = useController({ control, name: 'isTaxExempt' });
@@ -65,13 +63,11 @@ export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactEl
         canAddAnother ? { label: t('entry.saveAndAdd'), onPress: saveAndAddAnother } : undefined
       }
     >
-      <AmountField
-        label={t('common.amount')}
-        isLabelHidden
+      <EntryAmountField
+        control={control}
+        isPayment={isPayment}
         autoFocus={!stored}
-        color={isPayment ? 'positive' : 'brandText'}
-        caption={hourly.caption}
-        {...amount}
+        hourlyProduct={hourly.product}
       />
       {isPayment ? (
         <StreamField value={streamId} onChange={hourly.changeStream} />
@@ -99,7 +95,7 @@ export function EntryEditor({ params, onAddAnother }: EntryEditorProps): ReactEl
           />
         </View>
       </View>
-      <NoteField {...note} />
+      <EntryNoteField control={control} />
       <EntryNotices date={date.value} stored={stored} />
       <EntryPreviewCard id={id} form={form} isNew={!stored} />
       {isPayment && (

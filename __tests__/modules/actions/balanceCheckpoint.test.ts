@@ -38,7 +38,9 @@ describe('shouldAskAlreadyInBalance', () => {
     ['2026-02-28', true],
     ['2026-03-01', false],
   ])('for %s around onboarding is %p', (date, expected) => {
-    expect(shouldAskAlreadyInBalance(createCheckedAccount().account.ledger, date)).toBe(expected);
+    expect(shouldAskAlreadyInBalance(createCheckedAccount().account.ledger, date, date)).toBe(
+      expected,
+    );
   });
 
   it.each([
@@ -47,21 +49,34 @@ describe('shouldAskAlreadyInBalance', () => {
   ])('for %s around a check without a difference is %p', (date, expected) => {
     const { account, checkBalance } = createCheckedAccount();
     checkBalance(1_000_00);
-    expect(shouldAskAlreadyInBalance(account.ledger, date)).toBe(expected);
+    expect(shouldAskAlreadyInBalance(account.ledger, date, '2026-03-10')).toBe(expected);
+  });
+
+  it('is true for the day of a check once that day has passed', () => {
+    const { account, checkBalance } = createCheckedAccount();
+    checkBalance(990_00);
+    expect(shouldAskAlreadyInBalance(account.ledger, '2026-03-10', '2026-03-11')).toBe(true);
+  });
+
+  it('is false for an edit that keeps the date', () => {
+    const { account, checkBalance } = createCheckedAccount();
+    checkBalance(990_00);
+    const expense = account.saveExpense(10_00, { date: '2026-03-10' });
+    expect(shouldAskAlreadyInBalance(account.ledger, expense.date, TODAY, expense)).toBe(false);
   });
 
   it('is false for an entry that the check already accounted for', () => {
     const { account, checkBalance } = createCheckedAccount();
     const expense = account.saveExpense(10_00, { date: '2026-03-10' });
     checkBalance(990_00);
-    expect(shouldAskAlreadyInBalance(account.ledger, '2026-03-05', expense)).toBe(false);
+    expect(shouldAskAlreadyInBalance(account.ledger, '2026-03-05', TODAY, expense)).toBe(false);
   });
 
   it('is true when a later entry moves before the check', () => {
     const { account, checkBalance } = createCheckedAccount();
     checkBalance(990_00);
     const expense = account.saveExpense(10_00);
-    expect(shouldAskAlreadyInBalance(account.ledger, '2026-03-05', expense)).toBe(true);
+    expect(shouldAskAlreadyInBalance(account.ledger, '2026-03-05', TODAY, expense)).toBe(true);
   });
 });
 

@@ -30,7 +30,7 @@ it('previews an edited release in place of the stored one', () => {
   const preview = previewRelease(account.ledger, edited, TODAY);
 
   account.commit(saveRelease(account.ledger, edited));
-  expect(preview).toEqual({ ...account.getFigures(), uncoveredMinor: 0 });
+  expect(preview).toEqual({ ...account.getFigures(), uncoveredMinor: 0, isProvisional: false });
 });
 
 it('reports no coverage for a release that a typed balance already includes', () => {

@@ -105,3 +105,26 @@ test('"It arrived" keeps an archived stream and its tax rate', async () => {
     { streamId: 'Studio', taxReservedMinor: 150_00 },
   ]);
 });
+
+async function logPartialArrival(answer) {
+  await renderApp({ seed: seedLateInvoice });
+  await openSegment('Streams');
+  await pressControl('It arrived: Studio, $500.00');
+  await typeText('Amount', '200');
+  await pressControl('Save payment');
+  await pressControl(answer);
+}
+
+test('the rest of a part payment stays expected', async () => {
+  await logPartialArrival('Yes, keep waiting for it');
+
+  expect(screen.getAllByLabelText(/^It arrived/)).toEqual([
+    screen.getByLabelText('It arrived: Studio, $300.00'),
+  ]);
+});
+
+test('a smaller payment can settle an expected payment', async () => {
+  await logPartialArrival('No, that is all of it');
+
+  expect(screen.queryByText('It arrived')).toBeNull();
+});

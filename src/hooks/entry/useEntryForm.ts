@@ -14,6 +14,7 @@ import type { EntryFormParams } from '../../navigation/routes';
 import { useCommit } from '../account/useCommit';
 import { usePlanLimits, useTaxContext } from '../account/usePlan';
 import { useNumberFormatter } from '../app/useNumberFormatter';
+import { useAskAboutRemainder } from '../expectedPayments/useAskAboutRemainder';
 import { followStoredValues } from '../forms/followStoredValues';
 import { useAskAlreadyInBalance } from '../forms/useAskAlreadyInBalance';
 import { useDateRollover } from '../forms/useDateRollover';
@@ -52,6 +53,7 @@ export function useEntryForm(
   const limits = usePlanLimits();
   const taxContext = useTaxContext();
   const askAlreadyInBalance = useAskAlreadyInBalance();
+  const askAboutRemainder = useAskAboutRemainder(params.expectedPaymentId);
   const restoreDeleted = useRestoreDeleted();
   const commit = useCommit();
   const deleteEntry = useDeleteEntry();
@@ -73,7 +75,10 @@ export function useEntryForm(
       if (!(await restoreDeleted({ collection: 'entries', id, fields }))) return false;
     }
     const answer = await askAlreadyInBalance(draft.date, stored);
-    if (!answer || !commit(ledger => saveEntry(ledger, { id, ...draft, ...answer }, taxContext)))
+    const remainderWrites = answer && (await askAboutRemainder(draft.amountMinor));
+    if (!remainderWrites) return false;
+    const input = { id, ...draft, ...answer };
+    if (!commit(ledger => [...saveEntry(ledger, input, taxContext), ...remainderWrites]))
       return false;
     if (draft.type === 'payment' && !stored) saveLastStream(draft.streamId);
     showToast(

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { shouldAskAlreadyInBalance } from '../../modules/actions/balanceCheckpoint';
 import { previewEntry, type EntryPreview } from '../../modules/actions/entries';
 import { parseAmount } from '../../modules/money/parseAmount';
 import { useLedger } from '../account/useAccount';
@@ -7,8 +8,13 @@ import { useTaxContext } from '../account/usePlan';
 import { useToday } from '../app/useToday';
 import type { EntryForm } from './useEntryForm';
 
+interface EntryFormPreview extends EntryPreview {
+  /** Whether the answer to "Already in your balance?" can still change `safeToSpend`. */
+  isProvisional: boolean;
+}
+
 /** What saving the form would give; null until it holds an amount. */
-export function useEntryPreview(id: string, { control }: EntryForm): EntryPreview | null {
+export function useEntryPreview(id: string, { control }: EntryForm): EntryFormPreview | null {
   const ledger = useLedger();
   const taxContext = useTaxContext();
   const today = useToday();
@@ -31,6 +37,9 @@ export function useEntryPreview(id: string, { control }: EntryForm): EntryPrevie
       categoryId: null,
       hoursHundredths: null,
     };
-    return previewEntry(ledger, input, taxContext, today);
+    return {
+      ...previewEntry(ledger, input, taxContext, today),
+      isProvisional: shouldAskAlreadyInBalance(ledger, date, today, ledger.getEntry(id)),
+    };
   }, [ledger, taxContext, today, id, type, amount, date, streamId, isTaxExempt]);
 }

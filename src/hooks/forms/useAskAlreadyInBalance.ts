@@ -6,6 +6,7 @@ import {
 import type { IsoDate } from '../../modules/dates/types';
 import type { Entry, Release } from '../../modules/records/types';
 import { useAccount } from '../account/useAccount';
+import { useToday } from '../app/useToday';
 import { useDialogs } from '../overlays/useDialogs';
 
 /** Resolves to null when the user dismisses the question, and to an empty answer when none is needed. */
@@ -17,10 +18,11 @@ type AskAlreadyInBalance = (
 export function useAskAlreadyInBalance(): AskAlreadyInBalance {
   const { t } = useTranslation();
   const { store } = useAccount();
+  const today = useToday();
   const { showDialog } = useDialogs();
 
   return async (date, stored) => {
-    if (!shouldAskAlreadyInBalance(store.getLedger(), date, stored)) return {};
+    if (!shouldAskAlreadyInBalance(store.getLedger(), date, today, stored)) return {};
     return showDialog({
       title: t('entry.alreadyInBalance.title'),
       message: t('entry.alreadyInBalance.message'),

@@ -49,6 +49,7 @@ export const bills = {
     methods: { log: 'Log it now', link: 'I already logged this' },
     amount: 'Amount paid',
     date: 'Paid on',
+    paidOnDueDate: 'I paid it on the due date',
     logHint: 'This logs the expense for you, so there is no need to add it again.',
     linkHint: 'Pick the expense that paid this bill. Nothing new is logged.',
     sameAmount: 'Same amount',

@@ -41,7 +41,8 @@ export const entry = {
   alreadyInBalance: {
     title: 'Already in your balance?',
     message:
-      'This is dated before you last told us your balance. If that figure already included it, your balance stays as it is.',
+      'This may be from before you last told us your balance. If that figure already included it, your balance stays as it is.',
+    previewCaption: 'This assumes it is not already in your balance. We ask when you save.',
     yes: 'Yes, leave my balance',
     no: 'No, change my balance',
   },

@@ -17,6 +17,12 @@ export const expectedPayments = {
     save: 'Save expected payment',
     saved: 'Expected payment saved',
   },
+  remainder: {
+    title: 'Is the rest still coming?',
+    message: 'This is {{amount}} less than you expected.',
+    keep: 'Yes, keep waiting for it',
+    settle: 'No, that is all of it',
+  },
   deleteName: '{{title}}, {{amount}}',
   deleteMessage: 'You will no longer be waiting for it. Safe to Spend stays the same.',
 };

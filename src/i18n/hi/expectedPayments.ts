@@ -19,6 +19,12 @@ export const expectedPayments: typeof en.expectedPayments = {
     save: 'आने वाला पेमेंट सेव करें',
     saved: 'आने वाला पेमेंट सेव हो गया',
   },
+  remainder: {
+    title: 'क्या बाकी रकम अभी आनी है?',
+    message: 'यह उम्मीद से {{amount}} कम है।',
+    keep: 'हाँ, बाकी का इंतज़ार है',
+    settle: 'नहीं, इतना ही आना था',
+  },
   deleteName: '{{title}}, {{amount}}',
   deleteMessage: 'यह आने वाले पेमेंट में नहीं दिखेगा। खर्च लायक रकम वही रहेगी।',
 };

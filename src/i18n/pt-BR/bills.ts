@@ -52,6 +52,7 @@ export const bills: typeof en.bills = {
     methods: { log: 'Lançar agora', link: 'Já lancei' },
     amount: 'Valor pago',
     date: 'Paga em',
+    paidOnDueDate: 'Paguei no vencimento',
     logHint: 'A despesa é lançada para você, então não precisa lançar de novo.',
     linkHint: 'Escolha a despesa que pagou esta conta. Nada novo é lançado.',
     sameAmount: 'Mesmo valor',

@@ -43,7 +43,8 @@ export const entry: typeof en.entry = {
   alreadyInBalance: {
     title: 'Já está no seu saldo?',
     message:
-      'A data é anterior à última vez que você informou seu saldo. Se aquele valor já incluía isto, o saldo fica como está.',
+      'Isto pode ser de antes da última vez que você informou seu saldo. Se aquele valor já incluía isto, o saldo fica como está.',
+    previewCaption: 'Considerando que ainda não está no seu saldo. Vamos perguntar ao salvar.',
     yes: 'Sim, manter meu saldo',
     no: 'Não, alterar meu saldo',
   },

@@ -19,6 +19,12 @@ export const expectedPayments: typeof en.expectedPayments = {
     save: 'Salvar previsão',
     saved: 'Recebimento previsto salvo',
   },
+  remainder: {
+    title: 'O restante ainda vai cair?',
+    message: 'São {{amount}} a menos do que o previsto.',
+    keep: 'Sim, continuar esperando',
+    settle: 'Não, era só isso',
+  },
   deleteName: '{{title}}, {{amount}}',
   deleteMessage: 'Você deixa de esperar por ele. O Livre para Gastar não muda.',
 };

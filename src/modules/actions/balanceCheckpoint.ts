@@ -27,16 +27,19 @@ function getCheckpoint({ settings, adjustments }: Ledger): Checkpoint {
 
 /**
  * Whether saving an entry or release on `date` must ask if a typed balance already includes it.
- * An edit of `stored` asks only when it moves a record that is newer than the checkpoint to a date
- * before it; the checkpoint's difference already accounts for older records.
+ * On the checkpoint's own day the order is unknown, so it asks once that day is before `today`.
+ * An edit of `stored` asks only when it moves a record that is newer than the checkpoint back to such
+ * a date; the checkpoint's difference already accounts for older records.
  */
 export function shouldAskAlreadyInBalance(
   ledger: Ledger,
   date: IsoDate,
+  today: IsoDate,
   stored?: StoredRecord,
 ): boolean {
   const checkpoint = getCheckpoint(ledger);
-  if (date >= checkpoint.date) return false;
+  const isAfterCheckpoint = date > checkpoint.date || (date === checkpoint.date && date >= today);
+  if (isAfterCheckpoint || date === stored?.date) return false;
   return !stored || (stored.date >= checkpoint.date && stored.createdAt >= checkpoint.createdAt);
 }
 

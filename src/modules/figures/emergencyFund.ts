@@ -1,10 +1,12 @@
 import { evaluateBreakdown, evaluateFigure } from '../breakdown/evaluate';
 import { createMoneyTerm, createNestedTerm } from '../breakdown/terms';
 import type { Breakdown, Figure } from '../breakdown/types';
+import { getWindowStart } from '../dates/days';
 import type { IsoDate } from '../dates/types';
+import { findFirstEntryDate } from '../ledger/rangeTotals';
 import type { Ledger } from '../ledger/types';
 import { calculateHeld } from '../reserves/held';
-import { calculateRecentIncome } from './recentTotals';
+import { calculateRecentIncome, INCOME_WINDOW_DAYS } from './recentTotals';
 
 export interface EmergencyFundFigures {
   goalMinor: number;
@@ -14,10 +16,13 @@ export interface EmergencyFundFigures {
   progress: Figure;
   /** The result is null without a payment in the last 90 days. */
   monthsToGo: Breakdown;
+  /** Whether `monthsToGo` is implausibly large because the payments do not yet span its 90 days. */
+  isTooEarlyToEstimate: boolean;
 }
 
 const BPS_PER_PERCENT = 100;
 const INCOME_WINDOW_MONTHS = 3;
+const MAX_EARLY_ESTIMATE_MONTHS = 120;
 
 /** Null when no goal is set. */
 export function calculateEmergencyFund(
@@ -50,5 +55,16 @@ export function calculateEmergencyFund(
     unit: 'months',
     rounding: 'up',
   });
-  return { goalMinor, held, isFunded: held.result === goalMinor, progress, monthsToGo };
+  const isTooEarlyToEstimate =
+    (monthsToGo.result ?? 0) > MAX_EARLY_ESTIMATE_MONTHS &&
+    (findFirstEntryDate(ledger, 'paymentCount') ?? today) >
+      getWindowStart(today, INCOME_WINDOW_DAYS);
+  return {
+    goalMinor,
+    held,
+    isFunded: held.result === goalMinor,
+    progress,
+    monthsToGo,
+    isTooEarlyToEstimate,
+  };
 }

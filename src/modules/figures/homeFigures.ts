@@ -12,6 +12,7 @@ const LATEST_ENTRY_COUNT = 5;
 export interface HomeFigures extends SafeToSpendFigures {
   runway: Breakdown;
   emergencyFund: EmergencyFundFigures | null;
+  overdueBillCount: number;
   latestEntries: Entry[];
   hasEntries: boolean;
 }
@@ -28,6 +29,9 @@ export function calculateHomeFigures(
     // With a few days of spending the 30-day formula overstates; Home has room only for the cautious figure.
     runway: earlyEstimate?.runwayAtPace ?? runway,
     emergencyFund: calculateEmergencyFund(ledger, today),
+    overdueBillCount: figures.billsDue.terms.filter(
+      ({ period }) => period?.kind === 'dueOn' && period.date < today,
+    ).length,
     latestEntries: listLatestEntries(ledger, {
       startDate: historyStartDate,
       limit: LATEST_ENTRY_COUNT,

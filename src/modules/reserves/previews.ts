@@ -1,5 +1,5 @@
 import { omitAdjustment } from '../actions/adjustments';
-import { resolveAffectsBalance } from '../actions/balanceCheckpoint';
+import { resolveAffectsBalance, shouldAskAlreadyInBalance } from '../actions/balanceCheckpoint';
 import type { RecordInput } from '../actions/records';
 import type { ReleaseInput } from '../actions/releases';
 import type { IsoDate } from '../dates/types';
@@ -9,6 +9,8 @@ import type { Ledger } from '../ledger/types';
 export interface ReleasePreview extends SafeToSpendFigures {
   /** The part that the reserve does not cover; null if a typed balance already includes the release. */
   uncoveredMinor: number | null;
+  /** Whether the answer to "Already in your balance?" can still change the figures. */
+  isProvisional: boolean;
 }
 
 const UNSAVED_METADATA = { createdAt: 0, updatedAt: 0, deletedAt: null, revision: 0 };
@@ -30,7 +32,11 @@ export function previewRelease(
   const figures = calculateSafeToSpend({ ...baseLedger, releases }, today);
   const decreaseMinor =
     calculateSafeToSpend(baseLedger, today).safeToSpend.result - figures.safeToSpend.result;
-  return { ...figures, uncoveredMinor: affectsBalance ? decreaseMinor : null };
+  return {
+    ...figures,
+    uncoveredMinor: affectsBalance ? decreaseMinor : null,
+    isProvisional: shouldAskAlreadyInBalance(ledger, input.date, today, stored),
+  };
 }
 
 /** The figures that `saveAdjustment` would give, without writing anything. */

@@ -45,7 +45,7 @@ export function BillPaymentEditor({ occurrence }: { occurrence: BillOccurrence }
         onChange={setMethod}
       />
       {method === 'log' ? (
-        <BillPaymentFields form={form} />
+        <BillPaymentFields form={form} dueDate={dueDate} />
       ) : (
         <ExpensePicker amountMinor={amountMinor} onPick={linkAndClose} />
       )}

@@ -1,14 +1,27 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AmountField } from '../../components/forms/AmountField';
 import { DateField } from '../../components/forms/DateField';
+import { Chip } from '../../components/primitives/Chip';
 import { useToday } from '../../hooks/app/useToday';
 import type { BillPaymentForm } from '../../hooks/bills/useBillPayment';
 import { useTextField } from '../../hooks/forms/useTextField';
+import type { IsoDate } from '../../modules/dates/types';
+import { useTheme } from '../../theme/theme';
 import { EntryNotices } from '../entry/EntryNotices';
 
-export function BillPaymentFields({ form: { control } }: { form: BillPaymentForm }): ReactElement {
+interface BillPaymentFieldsProps {
+  form: BillPaymentForm;
+  dueDate: IsoDate;
+}
+
+export function BillPaymentFields({
+  form: { control },
+  dueDate,
+}: BillPaymentFieldsProps): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation();
   const today = useToday();
   const amount = useTextField(control, 'amount');
@@ -23,6 +36,11 @@ export function BillPaymentFields({ form: { control } }: { form: BillPaymentForm
         value={date.value}
         onChange={date.onChange}
       />
+      {dueDate < today && date.value !== dueDate && (
+        <View style={tw`items-start`}>
+          <Chip label={t('bills.payment.paidOnDueDate')} onPress={() => date.onChange(dueDate)} />
+        </View>
+      )}
       <EntryNotices date={date.value} stored={undefined} />
     </>
   );

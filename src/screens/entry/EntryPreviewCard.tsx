@@ -31,7 +31,7 @@ export function EntryPreviewCard({ id, form, isNew }: EntryPreviewCardProps): Re
   const isSmartTaxOn = useAccountState(({ ledger }) => ledger.settings.smartTax) && isPremium;
   if (!preview) return null;
 
-  const { allocation, safeToSpend } = preview;
+  const { allocation, safeToSpend, isProvisional } = preview;
   const label = t('entry.safeToSpendAfter');
   const value = formatMoney(safeToSpend.result);
   return (
@@ -64,6 +64,11 @@ export function EntryPreviewCard({ id, form, isNew }: EntryPreviewCardProps): Re
           {value}
         </AppText>
       </Touchable>
+      {isProvisional && (
+        <AppText variant="caption" color="foregroundMuted" style={tw`mb-2`}>
+          {t('entry.alreadyInBalance.previewCaption')}
+        </AppText>
+      )}
     </Card>
   );
 }

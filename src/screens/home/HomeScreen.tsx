@@ -12,6 +12,7 @@ import { useHomeFigures } from '../../hooks/home/useHomeFigures';
 import { SyncNotice } from '../sync/SyncNotice';
 import { EmergencyCard } from './EmergencyCard';
 import { HomeHeader } from './HomeHeader';
+import { OverdueBillsNotice } from './OverdueBillsNotice';
 import { SafeToSpendCard } from './SafeToSpendCard';
 
 export function HomeScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
     <ScrollScreen header={<HomeHeader />} refreshControl={<SyncRefreshControl />}>
       <SafeToSpendCard figures={figures} />
       <SyncNotice />
+      {figures.overdueBillCount > 0 && <OverdueBillsNotice count={figures.overdueBillCount} />}
       <EmergencyCard fund={figures.emergencyFund} />
       {figures.latestEntries.length > 0 ? (
         <>

@@ -10,6 +10,7 @@ import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useToday } from '../../hooks/app/useToday';
 import { useTextField } from '../../hooks/forms/useTextField';
 import { useReleaseForm } from '../../hooks/reserves/useReleaseForm';
+import type { ReleasePreview } from '../../modules/reserves/previews';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EntryNotices } from '../entry/EntryNotices';
 import { AmountShortcut } from './AmountShortcut';
@@ -27,7 +28,8 @@ export function ReleaseFormScreen({ route }: StackScreenProps<'ReleaseForm'>): R
   const note = useTextField(form.control, 'note');
   const { field: date } = useController({ control: form.control, name: 'date' });
 
-  function describeCoverage(uncoveredMinor: number | null): string | undefined {
+  function describeCoverage({ uncoveredMinor, isProvisional }: ReleasePreview): string | undefined {
+    if (isProvisional) return t('entry.alreadyInBalance.previewCaption');
     if (uncoveredMinor === null) return undefined;
     return uncoveredMinor > 0
       ? t('reserves.release.uncovered', { amount: formatMoney(uncoveredMinor) })
@@ -66,11 +68,7 @@ export function ReleaseFormScreen({ route }: StackScreenProps<'ReleaseForm'>): R
       <NoteField {...note} />
       <EntryNotices date={date.value} stored={undefined} />
       {preview && (
-        <ReservePreviewCard
-          kind={kind}
-          figures={preview}
-          caption={describeCoverage(preview.uncoveredMinor)}
-        />
+        <ReservePreviewCard kind={kind} figures={preview} caption={describeCoverage(preview)} />
       )}
     </FormScreen>
   );

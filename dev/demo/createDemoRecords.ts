@@ -11,6 +11,7 @@ import { HISTORY_DAYS } from './events';
 import { planFinalDay, planOnboarding } from './planAccount';
 import { planBills } from './planBills';
 import { planEntries } from './planEntries';
+import { planOneOffs } from './planOneOffs';
 import { planReserves } from './planReserves';
 import { PROFILES } from './profiles';
 
@@ -30,6 +31,7 @@ export function createDemoRecords(profileName: DemoProfile, today: IsoDate): Dem
     planOnboarding(context),
     ...planBills(context),
     ...planEntries(context),
+    ...planOneOffs(context),
     ...planReserves(context),
     planFinalDay(context),
   ].sort((first, second) => compareDates(first.date, second.date));

@@ -61,12 +61,10 @@ const SPENDING_PATTERNS: readonly SpendingPattern[] = [
   },
 ];
 
-/** Busy and quiet spells: the factor on payments in each 30 days, the most recent first. */
-const INCOME_FACTORS = [1.1, 0.7, 1.2, 1, 0.6, 0.9, 1.2, 1.15, 0.65, 1, 1.2, 1.1];
 const QUARTER_HOUR = 25;
 const GIFT_DAYS_AGO = 19;
 
-function planEntry(
+export function planEntry(
   input: Partial<EntryInput> & Pick<EntryInput, 'id' | 'type' | 'date' | 'amountMinor' | 'note'>,
 ): DemoEvent {
   const defaults = { streamId: null, categoryId: null, hoursHundredths: null, isTaxExempt: false };
@@ -94,7 +92,7 @@ function listDaysAgo(
 function planPayments(context: PlanContext, pattern: IncomePattern, index: number): DemoEvent[] {
   const { id: streamId, hourlyRateMinor } = pattern.stream;
   return listDaysAgo(context, pattern, index * 3).map(daysAgo => {
-    const factor = INCOME_FACTORS[Math.floor(daysAgo / 30)] ?? 1;
+    const factor = context.profile.incomeFactors[Math.floor(daysAgo / 30)] ?? 1;
     const size = context.random.getInteger(...pattern.size) * factor;
     const hoursHundredths = roundToMultiple(size, QUARTER_HOUR);
     return planEntry({

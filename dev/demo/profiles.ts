@@ -26,6 +26,8 @@ export interface ProfileDefinition {
   taxRateBps: number;
   /** Scales everyday expenses and the emergency. */
   spendingFactor: number;
+  /** Busy and quiet spells: the factor on payments in each 30 days, the most recent first. */
+  incomeFactors: readonly number[];
   incomes: readonly IncomePattern[];
   bills: readonly BillPattern[];
   /** A negative `daysUntilDue` is a late payment. */
@@ -44,6 +46,7 @@ const FREE_PROFILE: ProfileDefinition = {
   seed: 11,
   taxRateBps: 1_500,
   spendingFactor: 1,
+  incomeFactors: [1.1, 0.7, 1.2, 1, 0.6, 0.9, 1.2, 1.15, 0.65, 1, 1.2, 1.1],
   incomes: [
     {
       stream: { ...STREAM_DEFAULTS, id: 'deliveries', name: 'Deliveries', icon: 'bicycle' },
@@ -98,6 +101,8 @@ const PREMIUM_PROFILE: ProfileDefinition = {
   seed: 7,
   taxRateBps: 2_500,
   spendingFactor: 1.5,
+  // The five quiet months outlast the buffer, so that they limit the sustainable salary.
+  incomeFactors: [1.4, 1.2, 1.5, 1.5, 0.2, 0.1, 0.15, 0.1, 0.25, 1.5, 1.5, 1.5],
   incomes: [
     {
       stream: {
@@ -108,7 +113,7 @@ const PREMIUM_PROFILE: ProfileDefinition = {
         hourlyRateMinor: 7_500,
       },
       intervalDays: [7, 16],
-      size: [800, 2_000],
+      size: [800, 1_600],
       notes: ['Website redesign', 'App screens', 'Brand guidelines', 'Pitch deck', 'Icon set'],
     },
     {
@@ -120,7 +125,7 @@ const PREMIUM_PROFILE: ProfileDefinition = {
         taxRateBps: 3_000,
       },
       intervalDays: [12, 40],
-      size: [60_000, 210_000],
+      size: [100_000, 260_000],
       notes: ['Book cover', 'Magazine spread', 'Festival poster', 'Packaging artwork'],
     },
     {

@@ -35,6 +35,22 @@ test("a day's label speaks its money and bills, and a tap lists them", async () 
   expectRow('Rent', '$200.00');
 });
 
+test('a day with many entries lists the latest ten, and the rest on request', async () => {
+  await openCalendar({
+    seed(account) {
+      for (let units = 1; units <= 11; units += 1) {
+        account.savePayment(units * 100, { date: '2026-03-10' });
+      }
+    },
+  });
+  await pressControl(/^Tuesday, March 10/, 'radio');
+  expect(screen.queryByText('+$1.00')).toBeNull();
+
+  await pressControl('Show more');
+
+  expect(screen.getByText('+$1.00')).toBeOnTheScreen();
+});
+
 test('an entry added from a past day is saved on that day', async () => {
   await openCalendar();
   await pressControl('Tuesday, March 10', 'radio');

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,30 +20,39 @@ interface SwipeableRowProps extends ListRowProps {
   actions: readonly SwipeAction[];
 }
 
+const ACTION_WIDTH = 76;
+const MAX_ACTION_SCALE = 1.5;
+
 /** A row whose actions appear on a left swipe. Screen readers get them as accessibility actions. */
 export function SwipeableRow({ actions, ...rowProps }: SwipeableRowProps): ReactElement {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Few rows are ever swiped, so the buttons mount on the first drag. The swipeable measures their
+  // container before that, which is why its width is explicit.
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
+  const actionsWidth = actions.length * ACTION_WIDTH * Math.min(fontScale, MAX_ACTION_SCALE);
 
   function renderActions(swipeable: SwipeableMethods): ReactElement {
     // The margin keeps the actions from showing around a closed row at a fractional pixel density.
     return (
-      <View aria-hidden style={tw`m-px flex-row`}>
-        {actions.map(action => (
-          <Touchable
-            key={action.label}
-            tabIndex={-1}
-            onPress={() => {
-              swipeable.close();
-              action.onPress();
-            }}
-            style={tw`min-w-18 items-center justify-center gap-0.5 px-2 ${action.isDestructive ? 'bg-destructive' : 'bg-brand'}`}
-          >
-            <Icon name={action.icon} color="onBrand" />
-            <AppText variant="tab" color="onBrand">
-              {action.label}
-            </AppText>
-          </Touchable>
-        ))}
+      <View aria-hidden style={[tw`m-px flex-row`, { width: actionsWidth }]}>
+        {hasBeenDragged &&
+          actions.map(action => (
+            <Touchable
+              key={action.label}
+              tabIndex={-1}
+              onPress={() => {
+                swipeable.close();
+                action.onPress();
+              }}
+              style={tw`flex-1 items-center justify-center gap-0.5 px-2 ${action.isDestructive ? 'bg-destructive' : 'bg-brand'}`}
+            >
+              <Icon name={action.icon} color="onBrand" />
+              <AppText variant="tab" color="onBrand" maxFontSizeMultiplier={MAX_ACTION_SCALE}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          ))}
       </View>
     );
   }
@@ -51,6 +60,7 @@ export function SwipeableRow({ actions, ...rowProps }: SwipeableRowProps): React
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
       childrenContainerStyle={tw`bg-cardBackground`}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryLock } from '../../components/domain/HistoryLock';
 import { PremiumNotice } from '../../components/domain/PremiumNotice';
@@ -28,6 +28,8 @@ export function CalendarScreen({
   const { month, days, selectedDay, selectDate, moveMonth, showToday } = useCalendar();
   const access = limits.getMonthAccess(month);
   const visibleDay = selectedDay?.isHidden ? undefined : selectedDay;
+  // The grid responds first, and the day's rows follow in a background render.
+  const detailedDay = useDeferredValue(visibleDay ?? null, null);
 
   const requestedDate = route.params?.date;
   useEffect(() => {
@@ -59,7 +61,7 @@ export function CalendarScreen({
           message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
         />
       )}
-      {visibleDay ? <DayDetails day={visibleDay} /> : <HistoryLock />}
+      {visibleDay ? detailedDay && <DayDetails day={detailedDay} /> : <HistoryLock />}
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdjustmentRow } from '../../components/domain/AdjustmentRow';
 import { BillRow } from '../../components/domain/BillRow';
@@ -10,24 +10,35 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { AppText } from '../../components/primitives/AppText';
 import { Card } from '../../components/primitives/Card';
 import { ListCard } from '../../components/primitives/ListCard';
+import { PagedListCard } from '../../components/primitives/PagedListCard';
 import { useLedger } from '../../hooks/account/useAccount';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useToday } from '../../hooks/app/useToday';
 import type { CalendarDay } from '../../modules/calendar/calendarMonth';
+import type { NonEntryRecord } from '../../modules/history/nonEntryRecords';
 import { listEntriesOnDate } from '../../modules/ledger/lookups';
+import type { Entry } from '../../modules/records/types';
 import { useTheme } from '../../theme/theme';
 
+function renderRecord(item: Entry | NonEntryRecord): ReactElement {
+  if (item.type === 'release') return <ReleaseRow key={item.record.id} release={item.record} />;
+  if (item.type === 'adjustment') {
+    return <AdjustmentRow key={item.record.id} adjustment={item.record} />;
+  }
+  return <EntryRow key={item.id} entry={item} />;
+}
+
 /** What was logged on `day`, then what is due or expected on it. */
-export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
+export const DayDetails = memo(function DayDetails({ day }: { day: CalendarDay }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
   const { formatDate } = useDateFormatter();
   const { date, nonEntries, bills, expectedPayments } = day;
-  const entries = listEntriesOnDate(ledger, date);
+  const records = [...listEntriesOnDate(ledger, date), ...nonEntries];
   const isFuture = date > useToday();
-  const hasRecords = entries.length + nonEntries.length > 0;
+  const hasRecords = records.length > 0;
   const hasScheduled = bills.length + expectedPayments.length > 0;
 
   const addAction = isFuture
@@ -40,20 +51,7 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
   return (
     <>
       <SectionHeader title={formatDate(date, 'full')} action={addAction} />
-      {hasRecords && (
-        <ListCard>
-          {entries.map(entry => (
-            <EntryRow key={entry.id} entry={entry} />
-          ))}
-          {nonEntries.map(({ type, record }) =>
-            type === 'release' ? (
-              <ReleaseRow key={record.id} release={record} />
-            ) : (
-              <AdjustmentRow key={record.id} adjustment={record} />
-            ),
-          )}
-        </ListCard>
-      )}
+      {hasRecords && <PagedListCard key={date} items={records} renderRow={renderRecord} />}
       {hasRecords && hasScheduled && (
         <SectionHeader variant="overline" title={t('calendar.scheduled')} />
       )}
@@ -76,4 +74,4 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
       )}
     </>
   );
-}
+});

@@ -30,12 +30,13 @@ export function MonthGrid({ month, days, selectedDate, onSelect }: MonthGridProp
     [days, describeDay],
   );
 
-  function renderCell(date: IsoDate): ReactElement {
+  // Keyed by column, so that a change of month updates the cells instead of remounting them.
+  function renderCell(date: IsoDate, columnIndex: number): ReactElement {
     const cell = cells.get(date);
-    if (!cell) return <View key={date} style={tw`flex-1`} />;
+    if (!cell) return <View key={columnIndex} style={tw`flex-1`} />;
     return (
       <DayCell
-        key={date}
+        key={columnIndex}
         {...cell}
         today={today}
         isSelected={date === selectedDate}

@@ -15,7 +15,9 @@ interface HistoryListViewProps {
 }
 
 /** In screen heights. The default of 21 would keep about 200 swipeable rows mounted. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
+/** Rows mounted in one task while scrolling. The default of 10 takes several frames. */
+const BATCH_ROW_COUNT = 4;
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   if (item.type !== 'day') return <HistoryRow item={item} />;
@@ -34,6 +36,7 @@ export function HistoryListView({ list, onClearSearch }: HistoryListViewProps): 
       data={list.items}
       renderItem={renderItem}
       windowSize={WINDOW_SIZE}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"

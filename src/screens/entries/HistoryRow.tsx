@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AdjustmentRow } from '../../components/domain/AdjustmentRow';
 import { EntryRow } from '../../components/domain/EntryRow';
 import { ReleaseRow } from '../../components/domain/ReleaseRow';
@@ -11,7 +11,7 @@ function StoredEntryRow({ entryId }: { entryId: string }): ReactElement | undefi
   return entry && <EntryRow entry={entry} />;
 }
 
-export function HistoryRow({ item }: { item: RecordItem }): ReactElement {
+export const HistoryRow = memo(function HistoryRow({ item }: { item: RecordItem }): ReactElement {
   return (
     <CardRow isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
       {item.type === 'entry' && <StoredEntryRow entryId={item.key} />}
@@ -19,4 +19,4 @@ export function HistoryRow({ item }: { item: RecordItem }): ReactElement {
       {item.type === 'adjustment' && <AdjustmentRow adjustment={item.record} />}
     </CardRow>
   );
-}
+});

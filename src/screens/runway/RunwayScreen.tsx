@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/domain/Disclaimer';
 import { TaxSummaryRow } from '../../components/domain/TaxSummaryRow';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
@@ -46,17 +47,19 @@ export function RunwayScreen(): ReactElement {
           />
         </EmptyState>
       )}
-      <ForecastCard safeToSpend={safeToSpend} />
-      {canUseFeature('projections') && <ProjectionCards />}
-      {canUseFeature('sustainableSalary') && <SalaryCard safeToSpend={safeToSpend} />}
-      {canUseFeature('trends') && hasEntries && <TrendCards />}
-      {canUseFeature('taxSummary') && (
-        <ListCard>
-          <TaxSummaryRow />
-        </ListCard>
-      )}
-      <LockedFeatures />
-      <Disclaimer />
+      <DeferredContent>
+        <ForecastCard safeToSpend={safeToSpend} />
+        {canUseFeature('projections') && <ProjectionCards />}
+        {canUseFeature('sustainableSalary') && <SalaryCard safeToSpend={safeToSpend} />}
+        {canUseFeature('trends') && hasEntries && <TrendCards />}
+        {canUseFeature('taxSummary') && (
+          <ListCard>
+            <TaxSummaryRow />
+          </ListCard>
+        )}
+        <LockedFeatures />
+        <Disclaimer />
+      </DeferredContent>
     </ScrollScreen>
   );
 }

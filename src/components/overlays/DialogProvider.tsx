@@ -28,7 +28,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
 
   function selectChoice(value: unknown): void {
     dialog?.resolve(value);
-    setDialog(null);
+    // Deferred, so that a follow-up dialog reuses the native modal and iOS need not present another.
+    setTimeout(() => setDialog(current => (current === dialog ? null : current)), 0);
   }
 
   return (

@@ -21,7 +21,6 @@ export function useFocusedInputScroll(): FocusedInputScroll {
     viewportHeightRef.current = layout.height;
     if (!hasShrunk || !isKeyboardVisible) return;
     const scrollView = scrollRef.current?.getNativeScrollRef();
-
     if (!scrollView) return;
     // The measurement fails for an input outside this scroll view, which needs no scrolling.
     TextInput.State.currentlyFocusedInput()?.measureLayout(

@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { resolveTaxRate } from '../../modules/reserves/taxRate';
-import { useLedger } from '../account/useAccount';
-import { useTaxContext } from '../account/usePlan';
+import { countStreamTaxRates } from '../../modules/reserves/taxRate';
+import { useAccountState } from '../account/useAccount';
 import { useNumberFormatter } from '../app/useNumberFormatter';
-import { useToday } from '../app/useToday';
+import { useSmartTaxStatus } from '../settings/useSmartTaxStatus';
+
+const RATE_SOURCES = {
+  locked: 'manual',
+  off: 'manual',
+  active: 'smart',
+  notDownloaded: 'smartFallback',
+  noRate: 'smartFallback',
+} as const;
 
 /** The rate of a payment made today and its source, then a line for any streams that override it. */
 export function useTaxRateDescription(): string {
   const { t } = useTranslation();
-  const ledger = useLedger();
-  const taxContext = useTaxContext();
-  const subject = { date: useToday(), streamId: null };
   const { formatPercent } = useNumberFormatter();
+  const { state, rateBps } = useSmartTaxStatus();
+  const count = useAccountState(({ ledger }) => countStreamTaxRates(ledger));
 
-  const { taxRateSource, taxRateBps } = resolveTaxRate(ledger, subject, taxContext);
-  const isSmartTaxOn = taxContext.isPremium && ledger.settings.smartTax;
-  const manualSource = isSmartTaxOn ? 'smartFallback' : 'manual';
-  const source = taxRateSource === 'smart' ? 'smart' : manualSource;
-  const rateText = t(`reserves.tax.rateSources.${source}`, { rate: formatPercent(taxRateBps) });
-  const count = ledger.streams.filter(
-    stream => !stream.isArchived && stream.taxRateBps !== null,
-  ).length;
+  const rateText = t(`reserves.tax.rateSources.${RATE_SOURCES[state]}`, {
+    rate: formatPercent(rateBps),
+  });
   return count > 0 ? `${rateText}\n${t('reserves.tax.streamRates', { count })}` : rateText;
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useAccountState } from '../account/useAccount';
 import { useSyncState } from '../account/useSync';
 
-type SyncProblem = 'offline' | 'paused' | null;
+type SyncProblem = 'offline' | 'rejected' | null;
 
 /** Longer than the first retry's delay, so that one failed request is never reported. */
 const DEBOUNCE_DELAY_MS = 2_000;
@@ -18,7 +18,7 @@ export function useSyncProblem(): SyncProblem {
     if (syncStatus === 'waiting') return;
     const offlineProblem = syncStatus === 'offline' && hasPendingChanges ? 'offline' : null;
     const timer = setTimeout(
-      () => setProblem(syncStatus === 'rejected' ? 'paused' : offlineProblem),
+      () => setProblem(syncStatus === 'rejected' ? 'rejected' : offlineProblem),
       DEBOUNCE_DELAY_MS,
     );
     return () => clearTimeout(timer);

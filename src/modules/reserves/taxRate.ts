@@ -36,6 +36,11 @@ export function findSmartTaxRate(
     .at(-1)?.rateBps;
 }
 
+/** The number of active streams whose own rate overrides Smart Tax and the manual rate. */
+export function countStreamTaxRates({ streams }: Pick<Ledger, 'streams'>): number {
+  return streams.filter(stream => !stream.isArchived && stream.taxRateBps !== null).length;
+}
+
 /** In order of precedence: the exemption, the stream's rate, Smart Tax, the manual rate. */
 export function resolveTaxRate(
   ledger: Ledger,

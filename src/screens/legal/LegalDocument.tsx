@@ -9,13 +9,7 @@ import { IconBadge } from '../../components/primitives/IconBadge';
 import { IconButton } from '../../components/primitives/IconButton';
 import { ListCard } from '../../components/primitives/ListCard';
 import { useTheme } from '../../theme/theme';
-
-export const LEGAL_ICONS = {
-  terms: 'document-text-outline',
-  privacy: 'shield-checkmark-outline',
-} as const;
-
-export type LegalDocumentId = keyof typeof LEGAL_ICONS;
+import { LEGAL_ICONS, type LegalDocumentId } from './legalDocuments';
 
 interface LegalDocumentProps {
   document: LegalDocumentId;

@@ -6,6 +6,7 @@ import { AppText } from '../../components/primitives/AppText';
 import { Touchable } from '../../components/primitives/Touchable';
 import { usePaywall } from '../../hooks/paywall/usePaywall';
 import { useTheme } from '../../theme/theme';
+import { LEGAL_DOCUMENT_IDS } from '../legal/legalDocuments';
 import { PaywallNotice } from './PaywallNotice';
 import { PurchaseButton } from './PurchaseButton';
 
@@ -23,7 +24,7 @@ export function PaywallFooter(): ReactElement {
       onPress: paywall.restore,
       disabled: paywall.activeRequest !== null || paywall.status === 'offline',
     },
-    ...(['terms', 'privacy'] as const).map(document => ({
+    ...LEGAL_DOCUMENT_IDS.map(document => ({
       label: t(`paywall.${document}`),
       onPress: () => navigation.navigate('Legal', { document }),
     })),

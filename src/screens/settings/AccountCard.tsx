@@ -24,12 +24,12 @@ export function AccountCard(): ReactElement {
   const { syncStatus } = useSyncState();
   const count = useAccountState(state => state.pendingCount);
   const when = useLastSyncedText();
-  const isPaused = syncStatus === 'rejected';
+  const isRejected = syncStatus === 'rejected';
   const { width, fontScale } = useWindowDimensions();
-  const isUpgradeShown = !isPremium && !isPaused && width / fontScale >= MIN_UPGRADE_WIDTH;
+  const isUpgradeShown = !isPremium && !isRejected && width / fontScale >= MIN_UPGRADE_WIDTH;
 
   function describeSync(): string {
-    if (isPaused) return t('sync.summary.paused');
+    if (isRejected) return t('sync.summary.paused');
     if (count > 0) return t('sync.summary.waiting', { count });
     if (syncStatus === 'offline') return t('sync.summary.offline');
     return syncStatus === 'synced' ? t('sync.summary.synced', { when }) : t('sync.summary.syncing');
@@ -47,8 +47,8 @@ export function AccountCard(): ReactElement {
   return (
     <ListCard>
       <ListRow
-        icon={isPaused ? 'warning-outline' : 'person-outline'}
-        iconColor={isPaused ? 'tax' : 'brandText'}
+        icon={isRejected ? 'warning-outline' : 'person-outline'}
+        iconColor={isRejected ? 'tax' : 'brandText'}
         title={user.email}
         subtitle={t('settings.plan.withSync', {
           plan: t(isPremium ? 'settings.plan.premium' : 'settings.plan.free'),

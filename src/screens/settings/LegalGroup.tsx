@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/primitives/ListRow';
-import { LEGAL_ICONS } from '../legal/LegalDocument';
+import { LEGAL_DOCUMENT_IDS, LEGAL_ICONS } from '../legal/legalDocuments';
 import { SettingsGroup } from './SettingsGroup';
 
 export function LegalGroup(): ReactElement {
@@ -10,7 +10,7 @@ export function LegalGroup(): ReactElement {
   const navigation = useNavigation();
   return (
     <SettingsGroup title={t('settings.groups.about')}>
-      {(['terms', 'privacy'] as const).map(document => (
+      {LEGAL_DOCUMENT_IDS.map(document => (
         <ListRow
           key={document}
           icon={LEGAL_ICONS[document]}

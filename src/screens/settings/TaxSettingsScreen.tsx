@@ -10,6 +10,7 @@ import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useTaxRateForm } from '../../hooks/forms/useSettingsForms';
 import { useSaveSettings } from '../../hooks/settings/useSaveSettings';
 import { useSmartTaxStatus } from '../../hooks/settings/useSmartTaxStatus';
+import { countStreamTaxRates } from '../../modules/reserves/taxRate';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function TaxSettingsScreen({ navigation }: StackScreenProps<'TaxSettings'>): ReactElement {
@@ -20,7 +21,7 @@ export function TaxSettingsScreen({ navigation }: StackScreenProps<'TaxSettings'
   const form = useTaxRateForm(settings.taxRateBps);
   const saveSettings = useSaveSettings(form.formState.isDirty);
   const saveRate = form.handleSubmit(({ taxRate }) => saveSettings({ taxRateBps: taxRate }));
-  const hasStreamRate = streams.some(stream => !stream.isArchived && stream.taxRateBps !== null);
+  const hasStreamRate = countStreamTaxRates({ streams }) > 0;
 
   return (
     <FormScreen

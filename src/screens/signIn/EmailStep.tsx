@@ -10,7 +10,7 @@ import { TextLink } from '../../components/primitives/TextLink';
 import { useIsKeyboardVisible } from '../../hooks/app/useIsKeyboardVisible';
 import type { SignIn } from '../../hooks/signIn/useSignIn';
 import { useTheme } from '../../theme/theme';
-import type { LegalDocumentId } from '../legal/LegalDocument';
+import { LEGAL_DOCUMENT_IDS, type LegalDocumentId } from '../legal/legalDocuments';
 import { IncomeIllustration } from './IncomeIllustration';
 
 interface EmailStepProps {
@@ -60,7 +60,7 @@ export function EmailStep({
       </AppText>
       {!isKeyboardVisible && (
         <View style={tw`flex-row flex-wrap justify-center gap-x-5`}>
-          {(['terms', 'privacy'] as const).map(document => (
+          {LEGAL_DOCUMENT_IDS.map(document => (
             <TextLink
               key={document}
               label={t(`paywall.${document}`)}

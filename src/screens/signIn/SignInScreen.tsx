@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useBackButton } from '../../hooks/app/useBackButton';
 import { useSignIn } from '../../hooks/signIn/useSignIn';
-import { LegalDocument, type LegalDocumentId } from '../legal/LegalDocument';
+import { LegalDocument } from '../legal/LegalDocument';
+import type { LegalDocumentId } from '../legal/legalDocuments';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 

@@ -14,7 +14,7 @@ export function SyncNotice(): ReactElement | null {
   const unreadableCount = useAccountState(state => state.unreadableRecordCount);
   const action = { label: t('sync.details'), onPress: () => navigation.navigate('SyncDetails') };
 
-  if (problem === 'paused') {
+  if (problem === 'rejected') {
     return <Notice tone="warning" message={t('sync.notice.paused')} action={action} />;
   }
   if (unreadableCount > 0) {

@@ -25,9 +25,9 @@ export function SyncStatusCard({ condition }: { condition: SyncCondition }): Rea
   const signOut = useSignOut();
   const { titleKey, ...iconProps } = CONDITION_STYLES[condition];
   const isSessionExpired = condition === 'sessionExpired';
-  const isPaused = titleKey === 'paused';
+  const isRejected = titleKey === 'paused';
   const title = t(`sync.titles.${titleKey}`);
-  const retryVariant = isPaused ? 'primary' : 'secondary';
+  const retryVariant = isRejected ? 'primary' : 'secondary';
   useAnnouncement(isSyncing ? undefined : title);
 
   return (
@@ -35,7 +35,7 @@ export function SyncStatusCard({ condition }: { condition: SyncCondition }): Rea
       {isSessionExpired && <Button label={t('sync.signInAgain')} onPress={signOut} />}
       <Button
         variant={isSessionExpired ? 'text' : retryVariant}
-        label={t(isPaused ? 'sync.retry' : 'sync.syncNow')}
+        label={t(isRejected ? 'sync.retry' : 'sync.syncNow')}
         isLoading={isSyncing}
         onPress={syncNow}
       />

@@ -21,11 +21,12 @@ export function HistoryFooter({ list, onClearSearch }: HistoryFooterProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { items, hasMore, result, hasHiddenRecords } = list;
+  const isSearching = result !== undefined && result.progress < 1;
 
-  if (hasMore || (result && result.progress < 1)) {
+  if (hasMore || isSearching) {
     return (
       <View style={tw`pt-4`}>
-        <Skeleton height={68} />
+        <Skeleton height={68} isPulsing={isSearching} />
       </View>
     );
   }

@@ -8,7 +8,7 @@ import { createI18n } from './i18n/createI18n';
 import { matchLanguage } from './i18n/languages';
 import type { Services } from './platform/interfaces/services';
 import { LaunchScreen } from './screens/account/LaunchScreen';
-import { ThemeContext, THEMES } from './theme/theme';
+import { ColorSchemeContext } from './theme/theme';
 
 type LaunchState =
   | { status: 'loading' }
@@ -37,7 +37,7 @@ export function createRootComponent(loadServices: () => Promise<Services>): Comp
 
   return function Root(): ReactElement {
     const [launch, setLaunch] = useState<LaunchState>({ status: 'loading' });
-    const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+    const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
     useEffect(() => {
       if (launch.status !== 'loading') return;
@@ -53,7 +53,7 @@ export function createRootComponent(loadServices: () => Promise<Services>): Comp
 
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeContext value={theme}>
+        <ColorSchemeContext value={scheme}>
           {launch.status === 'loading' && <LaunchScreen />}
           {launch.status === 'failed' && (
             <LaunchFailure
@@ -62,7 +62,7 @@ export function createRootComponent(loadServices: () => Promise<Services>): Comp
             />
           )}
           {launch.status === 'ready' && <App services={launch.services} />}
-        </ThemeContext>
+        </ColorSchemeContext>
       </SafeAreaProvider>
     );
   };

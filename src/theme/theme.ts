@@ -17,13 +17,12 @@ function createTheme(scheme: ColorScheme): Theme {
   return { scheme, colors, tw: create({ theme: { extend: { colors, borderRadius } } }) };
 }
 
-export const THEMES: Record<ColorScheme, Theme> = {
-  dark: createTheme('dark'),
-  light: createTheme('light'),
-};
+/** Filled on demand: resolving a Tailwind configuration is too slow to do twice at launch. */
+const themes: Partial<Record<ColorScheme, Theme>> = {};
 
-export const ThemeContext = createContext<Theme>(THEMES.dark);
+export const ColorSchemeContext = createContext<ColorScheme>('dark');
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  const scheme = useContext(ColorSchemeContext);
+  return (themes[scheme] ??= createTheme(scheme));
 }

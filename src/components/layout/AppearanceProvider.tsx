@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { usePreference } from '../../hooks/app/usePreferences';
 import { useServices } from '../../hooks/app/useServices';
-import { ThemeContext, THEMES } from '../../theme/theme';
+import { ColorSchemeContext } from '../../theme/theme';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const appearance = usePreference('appearance');
@@ -15,9 +15,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   }, [systemAppearance, appearance]);
 
   return (
-    <ThemeContext value={THEMES[scheme]}>
+    <ColorSchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       {children}
-    </ThemeContext>
+    </ColorSchemeContext>
   );
 }

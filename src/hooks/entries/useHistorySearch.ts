@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSearchNames } from '../../i18n/searchNames';
 import { createHistoryMatcher, type HistoryFilter } from '../../modules/history/historyMatcher';
@@ -36,11 +36,14 @@ export function useHistorySearch(criteria: SearchCriteria | null): SearchState |
   useEffect(() => {
     if (!criteria || !searchHistory) return setState(null);
     // A rerun keeps the previous result until it has scanned as far, so the list never shrinks.
+    // Mounting the matches is a transition, so that the next keystroke can interrupt it.
     const showResult = (result: SearchResult): void =>
-      setState(previous =>
-        previous?.criteria === criteria && previous.result.progress > result.progress
-          ? previous
-          : { criteria, result },
+      startTransition(() =>
+        setState(previous =>
+          previous?.criteria === criteria && previous.result.progress > result.progress
+            ? previous
+            : { criteria, result },
+        ),
       );
     const controller = new AbortController();
     void runSlicedTask(searchHistory(ledger), {

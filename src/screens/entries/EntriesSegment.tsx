@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { IconButton } from '../../components/primitives/IconButton';
 import { isSameFilter, useFilterOptions } from '../../hooks/entries/useFilterOptions';
 import { useHistoryList } from '../../hooks/entries/useHistoryList';
@@ -73,7 +74,9 @@ export function EntriesSegment({ streamId }: { streamId?: string }): ReactElemen
           />
         )}
       </View>
-      <HistoryListView list={list} onClearSearch={clearSearch} />
+      <DeferredContent>
+        <HistoryListView list={list} onClearSearch={clearSearch} />
+      </DeferredContent>
       {isSheetOpen && (
         <FilterSheet
           options={options}

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 import { AdjustmentRow } from '../../components/domain/AdjustmentRow';
 import { EntryRow } from '../../components/domain/EntryRow';
 import { ReleaseRow } from '../../components/domain/ReleaseRow';
@@ -11,7 +12,7 @@ function StoredEntryRow({ entryId }: { entryId: string }): ReactElement | undefi
   return entry && <EntryRow entry={entry} />;
 }
 
-export const HistoryRow = memo(function HistoryRow({ item }: { item: RecordItem }): ReactElement {
+function RecordItemRow({ item }: { item: RecordItem }): ReactElement {
   return (
     <CardRow isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
       {item.type === 'entry' && <StoredEntryRow entryId={item.key} />}
@@ -19,4 +20,9 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: RecordItem 
       {item.type === 'adjustment' && <AdjustmentRow adjustment={item.record} />}
     </CardRow>
   );
-});
+}
+
+/** Compares items by value, because each new page and each step of a search rebuilds them all. */
+export const HistoryRow = memo(RecordItemRow, (previous, next) =>
+  shallow(previous.item, next.item),
+);

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BalanceCheckScreen } from '../screens/balanceCheck/BalanceCheckScreen';
 import { BillFormScreen } from '../screens/bills/BillFormScreen';
@@ -78,7 +79,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ExpectedPaymentForm" component={ExpectedPaymentFormScreen} />
             <Stack.Screen name="BillForm" component={BillFormScreen} />
             <Stack.Screen name="BillPayment" component={BillPaymentScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              // It can open from a form, and Android does not close the keyboard on navigation.
+              listeners={{ focus: () => Keyboard.dismiss() }}
+            />
             <Stack.Screen name="CurrencySettings" component={CurrencySettingsScreen} />
             <Stack.Screen name="OpeningBalance" component={OpeningBalanceScreen} />
             <Stack.Screen name="TaxSettings" component={TaxSettingsScreen} />

@@ -82,7 +82,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}
-              // It can open from a form, and Android does not close the keyboard on navigation.
+              // It can open from a form, whose keyboard would cover it.
               listeners={{ focus: () => Keyboard.dismiss() }}
             />
             <Stack.Screen name="CurrencySettings" component={CurrencySettingsScreen} />

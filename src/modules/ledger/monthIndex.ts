@@ -7,16 +7,20 @@ import {
   NOTHING_RESERVED,
   sumTotals,
 } from './entryTotals';
-import { UNASSIGNED_KEY, type DaySummary, type GroupTotal, type MonthSummary } from './types';
+import {
+  UNASSIGNED_KEY,
+  type DayGroup,
+  type DaySummary,
+  type GroupTotal,
+  type MonthSummary,
+} from './types';
 
-type DayGroup = readonly [key: string, amountMinor: number, entryCount: number];
 export type BillPayment = readonly [billId: string, billMonth: IsoMonth, entryId: string];
 
 /** A day's summary, with what is needed to update it and its month without reading other entries. */
 export interface DayIndex extends DaySummary {
   /** The `createdAt` of each of `entryIds`. */
   createdAts: readonly number[];
-  streamGroups: readonly DayGroup[];
   categoryGroups: readonly DayGroup[];
   billPayments: readonly BillPayment[];
 }

@@ -40,7 +40,7 @@ function applyEntry(ledger: Ledger, id: string, entry: EntryFields, sign: 1 | -1
   );
   const days = updateSummaries<DaySummary>(
     ledger.getDays(entryMonth),
-    { ...createEmptyTotals(), date: entry.date, entryIds: [] },
+    { ...createEmptyTotals(), date: entry.date, entryIds: [], streamGroups: [] },
     ({ date }) => date,
     [entry, sign],
   );

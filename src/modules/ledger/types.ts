@@ -27,10 +27,14 @@ export interface EntryTotals {
   emergencyPaymentCount: number;
 }
 
+/** A day's total for one stream or category. */
+export type DayGroup = readonly [key: string, amountMinor: number, entryCount: number];
+
 export interface DaySummary extends EntryTotals {
   date: IsoDate;
   /** Most recently created first. */
   entryIds: readonly string[];
+  streamGroups: readonly DayGroup[];
 }
 
 export interface GroupTotal {

@@ -4,8 +4,8 @@ import type { Ledger } from '../ledger/types';
 import type { Entry } from '../records/types';
 
 /**
- * A stream's latest payments from `startDate` on, latest first. The month index bounds the days
- * that are read, so a stream that is rarely paid does not scan the whole ledger.
+ * A stream's latest payments from `startDate` on, latest first. It reads entries only on the days
+ * when the stream paid, so a stream that is rarely paid does not scan the whole ledger.
  */
 export function listStreamPayments(
   ledger: Ledger,
@@ -17,14 +17,11 @@ export function listStreamPayments(
     const monthTotal = incomeByStream[streamId];
     if (!monthTotal || monthTotal.latestDate < startDate || payments.length >= limit) continue;
 
-    const targetCount = Math.min(limit, payments.length + monthTotal.entryCount);
     const paydays = ledger
       .getDays(month)
-      .filter(
-        day => day.paymentCount > 0 && day.date >= startDate && day.date <= monthTotal.latestDate,
-      );
+      .filter(day => day.date >= startDate && day.streamGroups.some(([key]) => key === streamId));
     for (const { entryIds } of paydays.reverse()) {
-      if (payments.length >= targetCount) break;
+      if (payments.length >= limit) break;
       payments.push(...getEntries(ledger, entryIds).filter(entry => entry.streamId === streamId));
     }
   }

@@ -50,7 +50,7 @@ export const bills: typeof en.bills = {
     methods: { log: 'अभी जोड़ें', link: 'पहले से जोड़ा है' },
     amount: 'भरी गई रकम',
     date: 'भरने की तारीख',
-    paidOnDueDate: 'तय तारीख पर ही भर दिया था',
+    paidOnDueDate: 'ड्यू डेट पर ही भर दिया था',
     logHint: 'खर्च अपने आप जुड़ जाएगा, उसे दोबारा जोड़ने की ज़रूरत नहीं।',
     linkHint: 'वह खर्च चुनें जिससे यह बिल भरा था। कुछ नया नहीं जुड़ेगा।',
     sameAmount: 'उतनी ही रकम',

@@ -4,8 +4,8 @@ import type { IsoDate, IsoMonth } from '../dates/types';
 import type { Stream } from '../records/types';
 import type { PremiumFeature } from './paywallReason';
 
-export const FREE_STREAM_LIMIT = 2;
-export const FREE_HISTORY_DAYS = 90;
+const FREE_STREAM_LIMIT = 2;
+const FREE_HISTORY_DAYS = 90;
 export const CHART_MONTH_COUNTS = [3, 6, 12] as const;
 export const FORECAST_DAY_COUNTS = [30, 60, 90] as const;
 

@@ -2,15 +2,23 @@ import { join } from 'node:path';
 import { test } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../server/stack';
 import { playScenes } from './playScenes';
-import { closeScreen, fillField, openTab, selectOption, tapControl } from './steps';
+import {
+  closeScreen,
+  fillField,
+  openRunway,
+  openTab,
+  selectOption,
+  tapControl,
+  waitForText,
+} from './steps';
 
 const ROUNDED_CORNERS = 'body { clip-path: inset(0 round 40px) }';
 
 const SCENES = {
   home: [],
   breakdown: [tapControl('common.showBreakdownFor')],
-  calendar: [closeScreen, openTab('Calendar')],
-  runway: [openTab('Runway')],
+  calendar: [closeScreen, openTab('Calendar'), waitForText('calendar.addEntry')],
+  runway: openRunway,
   streams: [openTab('Activity'), selectOption('activity.segments.streams')],
   payment: [
     tapControl('app.addEntry'),

@@ -64,6 +64,8 @@ export const closeScreen = tapControl('common.close');
 export const cancelDialog = tapControl('common.cancel');
 export const discardForm = [closeScreen, tapControl('common.discardDialog.confirm')];
 export const openSettings = tapControl('home.settings');
+/** Runway's lower cards render after its first frame. */
+export const openRunway = [openTab('Runway'), waitForText('runway.forecast.title')];
 export const goOffline = changeSandbox(({ device }) => device.network.setOnline(false));
 export const goOnline = changeSandbox(({ device }) => device.network.setOnline(true));
 export const saveExpense = [

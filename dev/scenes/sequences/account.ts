@@ -4,6 +4,7 @@ import {
   goBack,
   goOffline,
   goOnline,
+  openRunway,
   openTab,
   saveExpense,
   selectOption,
@@ -42,12 +43,12 @@ const newUser: SceneSequence = {
     'onboarding-emergency': [continueOnboarding, fillField('moneyFields.emergencyGoal', '3000')],
     'home-empty': [tapControl('onboarding.finish'), waitForText('home.empty.title')],
     'emergency-reserve-empty': [tapControl('breakdown.links.emergency')],
-    'calendar-empty': [goBack, openTab('Calendar')],
-    'runway-empty': [openTab('Runway')],
+    'calendar-empty': [goBack, openTab('Calendar'), waitForText('calendar.addEntry')],
+    'runway-empty': openRunway,
     'entries-empty': [openTab('Activity')],
     'streams-empty': [selectOption('activity.segments.streams')],
     'bills-empty': [selectOption('activity.segments.bills')],
-    'runway-early-estimate': [openTab('Runway'), ...saveExpense],
+    'runway-early-estimate': [...openRunway, ...saveExpense],
   },
 };
 

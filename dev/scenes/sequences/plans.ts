@@ -6,6 +6,7 @@ import {
   goOffline,
   goOnline,
   openSettings,
+  openRunway,
   openTab,
   selectOption,
   tapControl,
@@ -25,7 +26,7 @@ const freePlan: SceneSequence = {
   name: 'free plan',
   accounts: ['free'],
   scenes: {
-    'runway-locked': [openTab('Runway')],
+    'runway-locked': openRunway,
     'calendar-partly-locked': [openTab('Calendar'), previousMonth, previousMonth, previousMonth],
     'calendar-locked': [previousMonth],
     'entry-hidden-date': [
@@ -78,11 +79,20 @@ const paywall: SceneSequence = {
       waitForText('paywall.restoring'),
     ],
     'tax-summary-locked': [
-      closeScreen,
+      changeSandbox(({ server, billing }, uid) => {
+        server.setPremium(uid, true);
+        billing.emitUpdate();
+      }),
+      waitForText('paywall.unlocked'),
       goBack,
       tapControl('home.taxHeld'),
       tapControl('breakdown.links.tax'),
-      tapControl('reserves.tax.summary'),
+      tapControl('runway.features.taxSummary.title'),
+      changeSandbox(({ server, billing }, uid) => {
+        server.setPremium(uid, false);
+        billing.emitUpdate();
+      }),
+      waitForText('taxSummary.locked.title'),
     ],
     'tax-summary-empty': [
       changeSandbox(({ server, billing }, uid) => {
@@ -100,7 +110,7 @@ const overspent: SceneSequence = {
   scenes: {
     'home-overspent': [],
     'breakdown-overspent': [tapControl('common.showBreakdownFor')],
-    'runway-overspent': [closeScreen, openTab('Runway')],
+    'runway-overspent': [closeScreen, ...openRunway],
     'bills-overdue': [openTab('Activity'), selectOption('activity.segments.bills')],
     'streams-read-only': [selectOption('activity.segments.streams')],
     'stream-read-only': [tapControl(/^Print shop/)],

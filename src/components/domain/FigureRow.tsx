@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
+import { useIsCompact } from '../primitives/useIsCompact';
 
 export interface LabelledValue {
   label: string;
@@ -15,12 +16,24 @@ export interface LabelledValue {
   onPress?: () => void;
 }
 
-/** Small labelled figures side by side. They wrap when they do not fit. */
+/** Between the heights of one line of figures and of two, in points at the normal text size. */
+const MAX_LINE_HEIGHT = 66;
+
+/** Small labelled figures side by side, or one to a line once they have not fitted. */
 export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
+  // It stays stacked, so that the card keeps its height while a chart's selection moves.
+  const [isStacked, setIsStacked] = useState(false);
+
+  function detectWrapping({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > MAX_LINE_HEIGHT * Math.max(1, fontScale)) setIsStacked(true);
+  }
+
   return (
-    <View style={tw`flex-row flex-wrap justify-between gap-x-2`}>
+    <View onLayout={detectWrapping} style={tw`flex-row flex-wrap justify-between gap-x-2`}>
       {figures.map(({ label, value, dotColor, valueColor, onPress }) => {
         const Container = onPress ? Touchable : View;
         return (
@@ -30,15 +43,20 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
             role={onPress ? 'button' : 'group'}
             aria-label={t('common.labelledValue', { label, value })}
             onPress={onPress}
-            style={tw`min-h-11 max-w-full justify-center gap-0.5`}
+            style={tw.style(
+              'min-h-11 max-w-full',
+              isStacked
+                ? 'w-full flex-row flex-wrap content-center items-center justify-between gap-x-3'
+                : 'justify-center gap-0.5',
+            )}
           >
-            <View style={tw`flex-row items-center gap-1.5`}>
+            <View style={tw`max-w-full flex-row items-center ${isCompact ? 'gap-1' : 'gap-1.5'}`}>
               {dotColor && <View style={tw`h-2 w-2 rounded-full bg-${dotColor}`} />}
               <AppText variant="caption" color="foregroundMuted" style={tw`shrink`}>
                 {label}
               </AppText>
             </View>
-            <AppText variant="row" color={valueColor}>
+            <AppText variant={isCompact && !isStacked ? 'link' : 'row'} color={valueColor}>
               {value}
             </AppText>
           </Container>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { Card } from '../primitives/Card';
@@ -16,6 +16,9 @@ interface HeroCardProps {
   children?: ReactNode;
 }
 
+/** The link moves below the label when less than this width, in points, is left for the label. */
+const MIN_LABEL_WIDTH = 110;
+
 /** The card of a screen's dominant figure. The figure and the link both open its breakdown. */
 export function HeroCard({
   label,
@@ -26,10 +29,16 @@ export function HeroCard({
 }: HeroCardProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={tw`gap-1 p-5`}>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}>
-        <AppText role="heading" variant="overline" color="foregroundMuted" style={tw`shrink`}>
+        <AppText
+          role="heading"
+          variant="overline"
+          color="foregroundMuted"
+          style={[tw`shrink grow`, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        >
           {label}
         </AppText>
         <TextLink

@@ -24,6 +24,7 @@ interface AmountFieldProps extends TextFieldBinding {
 
 /** The width, in points, of the paddings and the currency badge beside the digits. */
 const RESERVED_WIDTH = 150;
+const MAX_SYMBOL_SIZE = 24;
 const PLACEHOLDER = '0';
 
 /** The large amount card. It echoes the amount as the parser reads it, or the cause of an error. */
@@ -56,7 +57,13 @@ export function AmountField({
       )}
       <View style={tw`max-w-full flex-row items-center gap-1.5`}>
         {currencySymbol !== currency && (
-          <AppText aria-hidden variant="title" color="foregroundMuted" allowFontScaling={false}>
+          <AppText
+            aria-hidden
+            variant="title"
+            color="foregroundMuted"
+            allowFontScaling={false}
+            style={{ fontSize: Math.min(MAX_SYMBOL_SIZE, digitsStyle.fontSize) }}
+          >
             {currencySymbol}
           </AppText>
         )}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
+import { useIsCompact } from '../primitives/useIsCompact';
 
 interface ScreenHeaderProps {
   /** A string is shown as the screen's heading. */
@@ -11,6 +12,9 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+/** A longer title, such as a stream's name, is set smaller so that it fits on two lines. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export function ScreenHeader({
   title,
   caption,
@@ -18,6 +22,7 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { tw } = useTheme();
+  const titleVariant = useIsCompact() && leading ? 'figure' : 'title';
   return (
     <View style={tw`min-h-15 flex-row items-center gap-3 px-5 pb-3`}>
       {leading}
@@ -28,7 +33,12 @@ export function ScreenHeader({
           </AppText>
         ) : null}
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : titleVariant}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         ) : (

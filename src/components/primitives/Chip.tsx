@@ -30,7 +30,7 @@ export function Chip({
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={tw.style(
-        'max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
         isSelected ? 'border-brand bg-brand/20' : 'border-outline bg-controlBackground',
       )}
     >

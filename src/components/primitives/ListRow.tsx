@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -56,37 +57,47 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { tw } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
+  // In a compact window the value shares a line only with the whole title, and the subtitle runs below both.
+  const titleWidth = isCompact && value ? 'auto' : estimateTitleWidth(title) * fontScale;
+  const subtitleText = subtitle ? (
+    <AppText variant="caption" color="foregroundMuted" numberOfLines={subtitleLineCount}>
+      {subtitle}
+    </AppText>
+  ) : null;
   const contentStyle = tw.style(
-    'min-h-15 flex-1 flex-row items-center gap-3 py-2.5 pl-4',
+    'min-h-15 flex-1 flex-row items-center py-2.5 pl-4',
+    isCompact ? 'gap-2.5' : 'gap-3',
     control ? 'pr-1' : 'pr-4',
   );
   const content = (
     <>
       {icon && <IconBadge name={icon} color={iconColor} />}
-      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3`}>
-        <View style={[tw`shrink grow`, { flexBasis: estimateTitleWidth(title) * fontScale }]}>
-          <AppText variant="row" color={titleColor} numberOfLines={2}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="foregroundMuted" numberOfLines={subtitleLineCount}>
-              {subtitle}
+      <View style={tw`flex-1`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
+          <View style={[tw`shrink grow`, { flexBasis: titleWidth }]}>
+            <AppText variant={isCompact ? 'label' : 'row'} color={titleColor} numberOfLines={3}>
+              {title}
             </AppText>
-          ) : null}
-        </View>
-        {value !== undefined && (
-          <View style={tw`shrink items-end`}>
-            <AppText variant="amount" color={valueColor}>
-              {value}
-            </AppText>
-            {valueCaption ? (
-              <AppText variant="caption" color="foregroundMuted">
-                {valueCaption}
-              </AppText>
-            ) : null}
+            {!isCompact && subtitleText}
           </View>
-        )}
-        {accessory}
+          {value !== undefined && (
+            <View
+              style={tw`shrink ${isCompact ? 'flex-row flex-wrap items-baseline gap-x-1.5' : 'items-end'}`}
+            >
+              <AppText variant={isCompact ? 'label' : 'amount'} color={valueColor}>
+                {value}
+              </AppText>
+              {valueCaption ? (
+                <AppText variant="caption" color="foregroundMuted">
+                  {valueCaption}
+                </AppText>
+              ) : null}
+            </View>
+          )}
+          {accessory}
+        </View>
+        {isCompact && subtitleText}
       </View>
       {hasChevron && <Icon name="chevron-forward" color="foregroundMuted" size={16} />}
     </>

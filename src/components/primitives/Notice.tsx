@@ -34,7 +34,10 @@ export function Notice({
   const { color } = TONES[tone];
   useAnnouncement(tone === 'error' ? message : undefined);
   return (
-    <View style={tw`flex-row items-center gap-2.5 rounded-control bg-${color}/10 p-3`}>
+    <View
+      style={tw`flex-row items-center gap-2.5 rounded-control border border-${color}/25 bg-controlBackground p-3`}
+    >
+      <View style={tw`absolute inset-0 rounded-control bg-${color}/5`} />
       <Icon name={icon} color={color} size={18} />
       <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2`}>
         <AppText

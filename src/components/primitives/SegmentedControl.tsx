@@ -5,6 +5,7 @@ import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 interface Segment<Value> {
   value: Value;
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { tw } = useTheme();
   const { haptics } = useServices();
+  const isCompact = useIsCompact();
   return (
     <View
       role="radiogroup"
@@ -47,13 +49,16 @@ export function SegmentedControl<Value extends string | number>({
               onChange(segment.value);
             }}
             style={tw.style(
-              'shrink grow flex-row items-center justify-center gap-1 rounded-full border px-2',
+              'shrink grow flex-row items-center justify-center gap-1 rounded-full border',
+              isCompact ? 'px-1' : 'px-2',
               isSelected ? 'border-brand bg-brand/20' : 'border-transparent',
             )}
           >
             {segment.isLocked && <Icon name="lock-closed" color="foregroundMuted" size={11} />}
             <AppText
-              variant="label"
+              variant={isCompact ? 'link' : 'label'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               color={isSelected ? 'foreground' : 'foregroundSecondary'}
               maxFontSizeMultiplier={1.4}
               style={tw`shrink text-center`}

@@ -24,8 +24,16 @@ interface SheetProps {
 const MAX_HEIGHT_FRACTION = 0.88;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { tw } = useTheme();
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      opacity={0.6}
+      style={[props.style, tw`bg-scrim`]}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
   );
 }
 
@@ -64,7 +72,7 @@ export function Sheet({ title, onDismiss, onBack, children }: SheetProps): React
           <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />
           <View style={tw`flex-row items-center gap-3`}>
             {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-            <AppText role="heading" variant="title" style={tw`flex-1`}>
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} style={tw`flex-1`}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />

@@ -55,7 +55,7 @@ export function EntryPreviewCard({ id, form, isNew }: EntryPreviewCardProps): Re
       <Touchable
         aria-label={t('common.labelledValue', { label, value })}
         onPress={() => showBreakdown(safeToSpend)}
-        style={tw`flex-row flex-wrap content-center items-center justify-between gap-x-3`}
+        style={tw`flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2`}
       >
         <AppText variant="detail" color="foregroundMuted">
           {label}

@@ -27,7 +27,7 @@ export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): React
   const isOpeningBalance = balance.terms.length === 1 && safeToSpend.result === balance.result;
   return (
     <View style={tw`flex-row flex-wrap gap-x-1`}>
-      <Touchable onPress={() => showBreakdown(balance)} style={tw`-my-3 justify-center`}>
+      <Touchable onPress={() => showBreakdown(balance)} style={tw`-my-3 justify-center py-3`}>
         <AppText variant="detail" color="foregroundMuted">
           {isOpeningBalance
             ? t('home.openingBalance')
@@ -36,7 +36,7 @@ export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): React
         </AppText>
       </Touchable>
       {runway.result !== null && (
-        <Touchable onPress={() => showBreakdown(runway)} style={tw`-my-3 justify-center`}>
+        <Touchable onPress={() => showBreakdown(runway)} style={tw`-my-3 justify-center py-3`}>
           <AppText variant="detail" color="foregroundMuted">
             <Trans
               i18nKey="home.lasts"

@@ -25,7 +25,7 @@ export function RangeControl({ range, lengths, unit }: RangeControlProps): React
     };
   });
   return (
-    <View style={tw`min-w-43`}>
+    <View style={tw`min-w-43 grow`}>
       <SegmentedControl
         label={t(`runway.range.${unit}.label`)}
         segments={segments}

@@ -55,7 +55,12 @@ export function EmailStep({
         isLoading={signIn.pendingRequest !== null}
         onPress={() => signIn.requestCode(emailText)}
       />
-      <AppText variant="caption" color="foregroundMuted" style={tw`text-center`}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        color="foregroundMuted"
+        style={tw`text-center`}
+      >
         {t('signIn.sameStep')}
       </AppText>
       {!isKeyboardVisible && (

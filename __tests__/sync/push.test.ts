@@ -13,6 +13,17 @@ function interceptCommit(device: TestDevice, handle: (send: () => Promise<void>)
 const writeEntries = (count: number) =>
   Array.from({ length: count }, (_, index) => writeEntry(`entry-${index}`));
 
+test('pushing an entry keeps the ledger, so that no screen recalculates', async () => {
+  const { phone } = createTestAccount();
+  phone.commit([writeEntry('lunch')]);
+  const ledger = phone.store.getLedger();
+
+  await phone.sync();
+
+  expect(phone.store.getLedger()).toBe(ledger);
+  expect(ledger.getEntry('lunch')?.revision).toBe(1);
+});
+
 test('an edit during its own push reaches the server', async () => {
   const { phone, tablet } = createTestAccount();
   phone.commit([writeEntry('lunch', { amountMinor: 100 })]);

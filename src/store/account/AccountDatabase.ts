@@ -5,7 +5,7 @@ import {
   stageCollectionChanges,
   type Collections,
 } from './collectionIndex';
-import { EntryIndex } from './EntryIndex';
+import { EntryIndex, isRevisionOnly } from './EntryIndex';
 import type { JournaledStorage, WriteBatch } from './JournaledStorage';
 import {
   isPending,
@@ -38,7 +38,10 @@ export class AccountDatabase {
   outbox: Outbox;
   syncState: SyncState;
   unreadableRecords: readonly UnreadableRecord[];
-  /** Increases with every write that changes a record. */
+  /**
+   * Increases with every write that needs a new ledger. A ledger reads entries on demand, so an
+   * entry's new revision needs none.
+   */
   changeCount = 0;
 
   constructor(private readonly storage: JournaledStorage) {
@@ -86,7 +89,9 @@ export class AccountDatabase {
     this.outbox = outbox;
     this.syncState = nextSyncState;
     this.unreadableRecords = unreadableRecords ?? this.unreadableRecords;
-    if (changes.length > 0) this.changeCount += 1;
+    if (changes.some(change => change.collection !== 'entries' || !isRevisionOnly(change))) {
+      this.changeCount += 1;
+    }
   }
 
   /** Drops what is no longer pending from an outbox page, and returns the pending records. */

@@ -33,8 +33,9 @@ interface StoredMonth {
   billPayments: readonly BillPayment[];
 }
 
-function affectsIndex({ previous, next }: RecordChange): boolean {
-  return !shallow({ ...previous, revision: next.revision }, next);
+/** True for the change that records the server's acceptance of a pushed record. */
+export function isRevisionOnly({ previous, next }: RecordChange): boolean {
+  return shallow({ ...previous, revision: next.revision }, next);
 }
 
 /** Adds a month's index values to `batch`. Returns null when the month has no entries left. */
@@ -101,7 +102,7 @@ export class EntryIndex {
     const entryChanges = changes.filter(change => change.collection === 'entries');
     const evictEntries = (): void =>
       entryChanges.forEach(({ next }) => this.entryCache.delete(next.id));
-    const indexChanges = entryChanges.filter(affectsIndex);
+    const indexChanges = entryChanges.filter(change => !isRevisionOnly(change));
     if (indexChanges.length === 0) return evictEntries;
     const changedDays = this.applyChanges(indexChanges);
     const changedMonths = new Map<IsoMonth, StoredMonth | null>();

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
+import { DateFormatterProvider } from './components/layout/DateFormatterProvider';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { LanguageProvider } from './components/layout/LanguageProvider';
 import { DialogProvider } from './components/overlays/DialogProvider';
@@ -23,11 +24,13 @@ export function App({ services }: { services: Services }): ReactElement {
             <AppearanceProvider>
               <ErrorBoundary>
                 <TodayProvider>
-                  <DialogProvider>
-                    <ToastProvider>
-                      <SessionGate />
-                    </ToastProvider>
-                  </DialogProvider>
+                  <DateFormatterProvider>
+                    <DialogProvider>
+                      <ToastProvider>
+                        <SessionGate />
+                      </ToastProvider>
+                    </DialogProvider>
+                  </DateFormatterProvider>
                 </TodayProvider>
               </ErrorBoundary>
             </AppearanceProvider>

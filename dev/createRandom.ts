@@ -3,7 +3,7 @@ export interface Random {
   getInteger(minimum: number, maximum: number): number;
   isChosen(probability: number): boolean;
   /** `items` must not be empty. */
-  pick<Item>(items: readonly Item[]): Item;
+  pickItem<Item>(items: readonly Item[]): Item;
   pickOptional<Item>(items: readonly Item[]): Item | undefined;
 }
 
@@ -18,14 +18,14 @@ export function createRandom(seed: number): Random {
     return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
   }
 
-  function pick<Item>(items: readonly Item[]): Item {
+  function pickItem<Item>(items: readonly Item[]): Item {
     return items[Math.floor(getFraction() * items.length)] as Item;
   }
 
   return {
     getInteger: (minimum, maximum) => minimum + Math.floor(getFraction() * (maximum - minimum + 1)),
     isChosen: probability => getFraction() < probability,
-    pick,
-    pickOptional: pick,
+    pickItem,
+    pickOptional: pickItem,
   };
 }

@@ -70,9 +70,10 @@ test('a record edited twice is pending once', () => {
 test('one invalid write rejects the whole action and names the field', () => {
   const { store } = createTestStore();
 
-  const commit = () => store.commit([writeStream('client'), writeEntry('a', { amountMinor: 1.5 })]);
+  const commitWrites = () =>
+    store.commit([writeStream('client'), writeEntry('a', { amountMinor: 1.5 })]);
 
-  expect(commit).toThrow(
+  expect(commitWrites).toThrow(
     new InvalidRecordError({ collection: 'entries', id: 'a' }, ['amountMinor']),
   );
   expect(store.getLedger().streams).toEqual([]);

@@ -99,7 +99,7 @@ function planPayments(context: PlanContext, pattern: IncomePattern, index: numbe
       id: `${streamId}-${daysAgo}`,
       type: 'payment',
       date: addDays(context.today, -daysAgo),
-      note: context.random.pick(pattern.notes),
+      note: context.random.pickItem(pattern.notes),
       streamId,
       ...(hourlyRateMinor === null
         ? { amountMinor: roundToMultiple(size, 50) }
@@ -118,7 +118,7 @@ function planExpenses(context: PlanContext, pattern: SpendingPattern, index: num
       id: `${pattern.categoryId}-${daysAgo}`,
       type: 'expense',
       date: addDays(today, -daysAgo),
-      note: random.pick(pattern.notes),
+      note: random.pickItem(pattern.notes),
       categoryId: pattern.categoryId,
       amountMinor: Math.round(random.getInteger(...pattern.amountMinor) * profile.spendingFactor),
     }),

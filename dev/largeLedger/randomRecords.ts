@@ -19,9 +19,9 @@ export function saveRandomEntry(
     type,
     amountMinor: random.getInteger(100, type === 'payment' ? 50_000 : 8_000),
     date,
-    note: random.pick(['', '', 'Lunch with a client', 'Weekly payout']),
-    streamId: random.pick(ledger.streams).id,
-    categoryId: random.pick(ledger.categories).id,
+    note: random.pickItem(['', '', 'Lunch with a client', 'Weekly payout']),
+    streamId: random.pickItem(ledger.streams).id,
+    categoryId: random.pickItem(ledger.categories).id,
     hoursHundredths: null,
     isTaxExempt: false,
   };

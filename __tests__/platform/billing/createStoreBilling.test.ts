@@ -153,7 +153,7 @@ describe('restore', () => {
 });
 
 describe('onEntitlementChange', () => {
-  async function subscribe(billing) {
+  async function subscribeListener(billing) {
     const listener = jest.fn();
     billing.onEntitlementChange(listener);
     await flushPromises();
@@ -161,21 +161,21 @@ describe('onEntitlementChange', () => {
   }
 
   test('completes an interrupted purchase at launch', async () => {
-    const listener = await subscribe(setUpBilling({ purchases: [PURCHASE] }).billing);
+    const listener = await subscribeListener(setUpBilling({ purchases: [PURCHASE] }).billing);
     expect(nativeModule.finishPurchase).toHaveBeenCalledWith('1');
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
   test.each(['finished', 'pending'])('does not send a %s purchase', async state => {
     const { billing, verifyReceipt } = setUpBilling({ purchases: [{ ...PURCHASE, state }] });
-    await subscribe(billing);
+    await subscribeListener(billing);
     expect(verifyReceipt).not.toHaveBeenCalled();
   });
 
   test('retries a failed verification on return to the foreground', async () => {
     const { billing, verifyReceipt } = setUpBilling({ purchases: [PURCHASE] });
     verifyReceipt.mockRejectedValueOnce(OFFLINE_ERROR);
-    const listener = await subscribe(billing);
+    const listener = await subscribeListener(billing);
     expect(listener).not.toHaveBeenCalled();
 
     AppState.addEventListener.mock.lastCall[1]('active');
@@ -184,7 +184,7 @@ describe('onEntitlementChange', () => {
   });
 
   test('completes a pending purchase when the store approves it', async () => {
-    const listener = await subscribe(setUpBilling().billing);
+    const listener = await subscribeListener(setUpBilling().billing);
     nativeModule.getPurchases.mockResolvedValue([PURCHASE]);
     await nativeModule.onPurchasesChange.mock.lastCall[0]();
     expect(listener).toHaveBeenCalledTimes(1);

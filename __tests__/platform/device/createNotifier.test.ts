@@ -98,7 +98,7 @@ describe('schedule', () => {
 });
 
 describe('onPress', () => {
-  async function subscribe(notifier) {
+  async function subscribeListener(notifier) {
     await jest.advanceTimersByTimeAsync(0);
     const listener = jest.fn();
     notifier.onPress(listener);
@@ -107,14 +107,14 @@ describe('onPress', () => {
 
   test.each(['emitForegroundEvent', 'emitBackgroundEvent'])('%s reports a press', async emit => {
     const context = setUpNotifier();
-    const listener = await subscribe(context.notifier);
+    const listener = await subscribeListener(context.notifier);
     await context[emit](buildEvent(PRESS_EVENT_TYPE));
     expect(listener.mock.calls).toEqual([[ID]]);
   });
 
   test('a delivery is not a press', async () => {
     const { notifier, emitForegroundEvent } = setUpNotifier();
-    const listener = await subscribe(notifier);
+    const listener = await subscribeListener(notifier);
     emitForegroundEvent(buildEvent(DELIVERED_EVENT_TYPE));
     expect(listener).not.toHaveBeenCalled();
   });
@@ -122,7 +122,7 @@ describe('onPress', () => {
   test('the launching press is reported once although it also arrives as an event', async () => {
     const event = buildEvent(PRESS_EVENT_TYPE);
     const { notifier, emitForegroundEvent } = setUpNotifier({ initialNotification: event.detail });
-    const listener = await subscribe(notifier);
+    const listener = await subscribeListener(notifier);
     expect(listener).toHaveBeenCalledTimes(1);
 
     emitForegroundEvent(event);
@@ -131,7 +131,7 @@ describe('onPress', () => {
 
   test('a later delivery with the same id is reported again', async () => {
     const { notifier, emitForegroundEvent } = setUpNotifier();
-    const listener = await subscribe(notifier);
+    const listener = await subscribeListener(notifier);
     emitForegroundEvent(buildEvent(PRESS_EVENT_TYPE, 'first'));
     emitForegroundEvent(buildEvent(PRESS_EVENT_TYPE, 'second'));
     expect(listener).toHaveBeenCalledTimes(2);

@@ -12,28 +12,28 @@ async function launchWithAction(type) {
   return quickActions;
 }
 
-function subscribe(quickActions) {
+function subscribeListener(quickActions) {
   const listener = jest.fn();
   return { listener, unsubscribe: quickActions.onAction(listener) };
 }
 
 test('the launching action waits for the first listener', async () => {
-  const { listener } = subscribe(await launchWithAction('payment'));
+  const { listener } = subscribeListener(await launchWithAction('payment'));
   expect(listener.mock.calls).toEqual([['payment']]);
 });
 
 test('the launching action is not repeated for the next sign-in', async () => {
   const quickActions = await launchWithAction('payment');
-  subscribe(quickActions).unsubscribe();
-  expect(subscribe(quickActions).listener).not.toHaveBeenCalled();
+  subscribeListener(quickActions).unsubscribe();
+  expect(subscribeListener(quickActions).listener).not.toHaveBeenCalled();
 });
 
 test.each([null, 'transfer'])('a launch with the action %s reports nothing', async type => {
-  expect(subscribe(await launchWithAction(type)).listener).not.toHaveBeenCalled();
+  expect(subscribeListener(await launchWithAction(type)).listener).not.toHaveBeenCalled();
 });
 
 test('an action from the background is reported', async () => {
-  const { listener } = subscribe(await launchWithAction(null));
+  const { listener } = subscribeListener(await launchWithAction(null));
   DeviceEventEmitter.emit('quickActionShortcut', { type: 'expense' });
   expect(listener.mock.calls).toEqual([['expense']]);
 });
@@ -41,7 +41,7 @@ test('an action from the background is reported', async () => {
 test('only the latest action chosen while signed out is reported', async () => {
   const quickActions = await launchWithAction('payment');
   DeviceEventEmitter.emit('quickActionShortcut', { type: 'expense' });
-  expect(subscribe(quickActions).listener.mock.calls).toEqual([['expense']]);
+  expect(subscribeListener(quickActions).listener.mock.calls).toEqual([['expense']]);
 });
 
 describe('setTitles', () => {

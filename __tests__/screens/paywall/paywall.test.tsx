@@ -142,8 +142,8 @@ test('restoring without a purchase says so', async () => {
 });
 
 test('restoring another account’s subscription names the cause', async () => {
-  const restore = () => Promise.reject(new BillingError('ownedByAnotherAccount'));
-  await openPaywall({ createOverrides: () => ({ restore }) });
+  const rejectRestore = () => Promise.reject(new BillingError('ownedByAnotherAccount'));
+  await openPaywall({ createOverrides: () => ({ restore: rejectRestore }) });
   await pressControl('Restore purchase');
   expect(screen.getByText(/belongs to another Tideover account/)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ async function simulateSteps(seed: number, savedActionNames: Set<string>) {
 
   function performAction(device: SimulatedDevice) {
     const actions = Object.entries(createUserActions(device.store.getLedger(), random));
-    const [name, createWrites] = random.pick(actions);
+    const [name, createWrites] = random.pickItem(actions);
     if (device.commit(createWrites)) savedActionNames.add(name);
   }
 
@@ -56,7 +56,7 @@ async function simulateSteps(seed: number, savedActionNames: Set<string>) {
   }
 
   function refuseSomeWrites() {
-    const suffix = random.pick(['', '1', '7', 'y']);
+    const suffix = random.pickItem(['', '1', '7', 'y']);
     const isRefusing = random.isChosen(0.4);
     server.refuseWrites(({ record }) => isRefusing && record.id.endsWith(suffix));
   }
@@ -68,9 +68,9 @@ async function simulateSteps(seed: number, savedActionNames: Set<string>) {
 
   async function crashDuringWrite(device: SimulatedDevice) {
     failStorage(device);
-    await random.pick([performAction, advanceSync])(device);
+    await random.pickItem([performAction, advanceSync])(device);
     await flushMicrotasks();
-    device.storage.failAfterWrites(random.pick([Infinity, Infinity, 2]));
+    device.storage.failAfterWrites(random.pickItem([Infinity, Infinity, 2]));
     device.restart();
     device.storage.failAfterWrites(Infinity);
   }
@@ -82,10 +82,10 @@ async function simulateSteps(seed: number, savedActionNames: Set<string>) {
     loseRequestOrReply: [5, device => device.network.lose()],
     deliverLateRequest: [3, device => device.network.deliverLateRequest()],
     changeConnection: [4, device => (device.network.isOffline = random.isChosen(0.25))],
-    changeClock: [3, device => (device.clockOffsetMs = random.pick([-YEAR_MS, 0, YEAR_MS]))],
+    changeClock: [3, device => (device.clockOffsetMs = random.pickItem([-YEAR_MS, 0, YEAR_MS]))],
     refuseSomeWrites: [2, refuseSomeWrites],
     createBackup: [2, () => backups.push(server.createBackup(UID))],
-    restoreBackup: [1, () => server.restoreBackup(UID, random.pick(backups))],
+    restoreBackup: [1, () => server.restoreBackup(UID, random.pickItem(backups))],
     fillDisk: [1, failStorage],
     freeDisk: [4, device => device.storage.failAfterWrites(Infinity)],
     restart: [2, device => device.restart()],
@@ -99,8 +99,8 @@ async function simulateSteps(seed: number, savedActionNames: Set<string>) {
   const devices = Array.from({ length: DEVICE_COUNT }, createDevice);
   for (let step = 0; step < STEP_COUNT; step += 1) {
     // A clock that stands still produces ties.
-    time += random.pick([0, 0, 1, 60_000]);
-    await random.pick(weightedEvents)(random.pick(devices));
+    time += random.pickItem([0, 0, 1, 60_000]);
+    await random.pickItem(weightedEvents)(random.pickItem(devices));
     await flushMicrotasks();
   }
 

@@ -38,14 +38,16 @@ export function createUserActions(ledger: Ledger, random: Random) {
     (random.isChosen(0.5) && pickId(records)) || createId();
 
   function actOn<Item>(items: readonly Item[], act: (item: Item) => RecordWrite[]) {
-    return items.length > 0 ? act(random.pick(items)) : [];
+    return items.length > 0 ? act(random.pickItem(items)) : [];
   }
 
   function actOnOccurrence(act: (key: Parameters<typeof payBill>[1]) => RecordWrite[]) {
-    return actOn(ledger.bills, bill => act({ bill, month: random.pick(['2026-02', '2026-03']) }));
+    return actOn(ledger.bills, bill =>
+      act({ bill, month: random.pickItem(['2026-02', '2026-03']) }),
+    );
   }
 
-  function saveRandomEntry(id: string, type = random.pick<EntryType>(['payment', 'expense'])) {
+  function saveRandomEntry(id: string, type = random.pickItem<EntryType>(['payment', 'expense'])) {
     const input = {
       id,
       type,
@@ -54,9 +56,9 @@ export function createUserActions(ledger: Ledger, random: Random) {
       note: createText(),
       streamId: pickId(ledger.streams),
       categoryId: pickId(ledger.categories),
-      hoursHundredths: random.pick([null, 350]),
+      hoursHundredths: random.pickItem([null, 350]),
       isTaxExempt: random.isChosen(0.1),
-      isAlreadyInBalance: random.pick([undefined, false, true]),
+      isAlreadyInBalance: random.pickItem([undefined, false, true]),
     };
     return saveEntry(ledger, input, { isPremium: false, smartTaxTable: null });
   }
@@ -74,8 +76,8 @@ export function createUserActions(ledger: Ledger, random: Random) {
     updateSettings: () =>
       updateSettings(
         ledger,
-        random.pick([
-          { currency: random.pick(['BRL', 'INR', 'JPY']) },
+        random.pickItem([
+          { currency: random.pickItem(['BRL', 'INR', 'JPY']) },
           { taxRateBps: random.getInteger(0, 6_000) },
           { smartTax: random.isChosen(0.5), billReminders: random.isChosen(0.5) },
         ]),
@@ -83,7 +85,7 @@ export function createUserActions(ledger: Ledger, random: Random) {
     setEmergencyGoal: () =>
       setEmergencyGoal(ledger, {
         adjustmentId: createId(),
-        goalMinor: random.pick([null, createAmount()]),
+        goalMinor: random.pickItem([null, createAmount()]),
         today: TODAY,
       }),
     addEntry: () => saveRandomEntry(createId()),
@@ -94,8 +96,8 @@ export function createUserActions(ledger: Ledger, random: Random) {
         id: pickOrCreateId(ledger.streams),
         name: createText(),
         icon: 'briefcase',
-        hourlyRateMinor: random.pick([null, 4_000]),
-        taxRateBps: random.pick([null, 1_500]),
+        hourlyRateMinor: random.pickItem([null, 4_000]),
+        taxRateBps: random.pickItem([null, 1_500]),
       }),
     toggleStreamArchived: () =>
       actOn(ledger.streams, stream => setStreamArchived(stream, !stream.isArchived)),
@@ -113,7 +115,7 @@ export function createUserActions(ledger: Ledger, random: Random) {
         name: createText(),
         amountMinor: createAmount(),
         dueDate: createDate(),
-        repeat: random.pick(['none', 'monthly'] as const),
+        repeat: random.pickItem(['none', 'monthly'] as const),
         categoryId: pickId(ledger.categories),
       }),
     payBill: () =>
@@ -136,7 +138,7 @@ export function createUserActions(ledger: Ledger, random: Random) {
     saveRelease: () =>
       saveRelease(ledger, {
         id: pickOrCreateId(ledger.releases),
-        kind: random.pick(['tax', 'emergency'] as const),
+        kind: random.pickItem(['tax', 'emergency'] as const),
         amountMinor: createAmount(),
         date: createDate(),
         note: '',
@@ -144,7 +146,7 @@ export function createUserActions(ledger: Ledger, random: Random) {
     moveReserveMoney: () =>
       saveAdjustment({
         id: createId(),
-        target: random.pick(['tax', 'emergency'] as const),
+        target: random.pickItem(['tax', 'emergency'] as const),
         amountMinor: random.getInteger(-10_000, 10_000),
         date: TODAY,
       }),
@@ -155,7 +157,7 @@ export function createUserActions(ledger: Ledger, random: Random) {
         today: TODAY,
       }),
     deleteOtherRecord: () => {
-      const name = random.pick([
+      const name = random.pickItem([
         'categories',
         'bills',
         'expectedPayments',

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 /**
@@ -10,14 +10,13 @@ export function useCreatedRecord(
   onCreated: (id: string) => void,
 ): () => string {
   const reservedIdRef = useRef<string | null>(null);
-  const handleCreated = useEffectEvent(onCreated);
 
   useEffect(() => {
     const created = records.find(({ id }) => id === reservedIdRef.current);
     if (!created) return;
     reservedIdRef.current = null;
-    handleCreated(created.id);
-  }, [records]);
+    onCreated(created.id);
+  }, [records, onCreated]);
 
   return () => (reservedIdRef.current = generateUuid());
 }

@@ -58,7 +58,7 @@ function updateTotals(day: DayIndex, entry: Entry, sign: Sign): DayIndex {
   return next;
 }
 
-function splice<Item>(
+function spliceCopy<Item>(
   items: readonly Item[],
   index: number,
   deleteCount: 0 | 1,
@@ -100,9 +100,9 @@ export function addEntryToDays(days: readonly DayIndex[], entry: Entry): DayInde
   };
   const next = updateTotals(day, entry, 1);
   const entryIndex = findEntryIndex(day, entry);
-  next.entryIds = splice(day.entryIds, entryIndex, 0, entry.id);
-  next.createdAts = splice(day.createdAts, entryIndex, 0, entry.createdAt);
-  return splice(days, dayIndex, existingDay ? 1 : 0, next);
+  next.entryIds = spliceCopy(day.entryIds, entryIndex, 0, entry.id);
+  next.createdAts = spliceCopy(day.createdAts, entryIndex, 0, entry.createdAt);
+  return spliceCopy(days, dayIndex, existingDay ? 1 : 0, next);
 }
 
 /** Returns `days` without `entry`, or null when `days` does not list it. */
@@ -111,11 +111,11 @@ export function removeEntryFromDays(days: readonly DayIndex[], entry: Entry): Da
   const day = days[dayIndex];
   const entryIndex = day?.entryIds.indexOf(entry.id) ?? -1;
   if (!day || entryIndex === -1) return null;
-  if (day.entryIds.length === 1) return splice(days, dayIndex, 1);
+  if (day.entryIds.length === 1) return spliceCopy(days, dayIndex, 1);
   const next = updateTotals(day, entry, -1);
-  next.entryIds = splice(day.entryIds, entryIndex, 1);
-  next.createdAts = splice(day.createdAts, entryIndex, 1);
-  return splice(days, dayIndex, 1, next);
+  next.entryIds = spliceCopy(day.entryIds, entryIndex, 1);
+  next.createdAts = spliceCopy(day.createdAts, entryIndex, 1);
+  return spliceCopy(days, dayIndex, 1, next);
 }
 
 function sumGroups(

@@ -25,6 +25,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: join('test-results', `stack-${portOffset}`),
   forbidOnly: Boolean(process.env.CI),
+  // The default on two cores is one worker, which leaves a core idle while it waits for frames.
+  workers: 2,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -25,6 +25,7 @@ export default defineConfig({
   testDir: '.',
   outputDir: join(ROOT_DIRECTORY, 'test-results', 'screenshots'),
   fullyParallel: true,
+  workers: '75%',
   timeout: 120_000,
   use: { ...e2eConfig.use, actionTimeout: 20_000, contextOptions: { reducedMotion: 'reduce' } },
   webServer: { ...PREVIEW_SERVER, cwd: ROOT_DIRECTORY },

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
-import { test, type Page } from '@playwright/test';
+import { test, type Page, type ViewportSize } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../server/stack';
 import { SCENE_RUNS } from './catalogue';
 import { playScenes, waitUntilIdle } from './playScenes';
 
 /** A list that pages as it scrolls has no end, so its screenshot stops here. */
-const MAX_HEIGHT = 3_200;
+const MAX_HEIGHT = 4_000;
 /** A sheet takes only this fraction of the height that the window gains. */
 const SHEET_HEIGHT_FRACTION = 0.88;
 
@@ -13,7 +13,7 @@ const SHEET_HEIGHT_FRACTION = 0.88;
 function measureOverflow(page: Page): Promise<number> {
   return page.evaluate(sheetFraction => {
     const overlay = document.querySelector('[aria-modal]');
-    const distances = [...(overlay ?? document).querySelectorAll('div')]
+    const distances = Array.from((overlay ?? document).querySelectorAll('div'))
       .filter(element => element.scrollHeight > element.clientHeight)
       .filter(element => getComputedStyle(element).overflowY === 'auto')
       .filter(element => !element.closest('[aria-hidden=true]'))
@@ -22,14 +22,22 @@ function measureOverflow(page: Page): Promise<number> {
   }, SHEET_HEIGHT_FRACTION);
 }
 
+/** Repeats, because a virtualized list renders more rows in a taller window. */
+async function fitViewportToContent(page: Page, { width, height }: ViewportSize): Promise<void> {
+  const overflow = await measureOverflow(page);
+  if (overflow === 0 || height === MAX_HEIGHT) return;
+  const viewport = { width, height: Math.min(MAX_HEIGHT, height + overflow) };
+  await page.setViewportSize(viewport);
+  await waitUntilIdle(page);
+  await fitViewportToContent(page, viewport);
+}
+
 for (const { title, account, scenes } of SCENE_RUNS) {
   test(title, async ({ page, viewport }, { project }) => {
     if (!viewport) throw new Error(`The project "${project.name}" sets no viewport.`);
 
     for await (const sceneName of playScenes(page, account, scenes)) {
-      const height = Math.min(MAX_HEIGHT, viewport.height + (await measureOverflow(page)));
-      await page.setViewportSize({ ...viewport, height });
-      await waitUntilIdle(page);
+      await fitViewportToContent(page, viewport);
       await page.screenshot({
         path: join(ROOT_DIRECTORY, 'screenshots', project.name, account, `${sceneName}.png`),
       });

@@ -11,6 +11,7 @@ import { Touchable } from '../components/primitives/Touchable';
 import { useIsKeyboardVisible } from '../hooks/app/useIsKeyboardVisible';
 import { useTheme } from '../theme/theme';
 import type { TabRoutes } from './routes';
+import { TabBarScrim } from './TabBarScrim';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -72,6 +73,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         },
       ]}
     >
+      <TabBarScrim />
       <View
         style={[
           tw`h-17 w-full max-w-md justify-center rounded-full border border-outline bg-controlBackground`,

@@ -26,7 +26,8 @@ const newUser: SceneSequence = {
   accounts: ['signedOut'],
   scenes: {
     'sign-in': [],
-    'sign-in-error': [fillField('signIn.email', 'you@example'), requestCode],
+    'sign-in-terms': [tapControl('paywall.terms')],
+    'sign-in-error': [goBack, fillField('signIn.email', 'you@example'), requestCode],
     'sign-in-code': [
       fillField('signIn.email', 'you@example.com'),
       requestCode,

@@ -1,5 +1,22 @@
-import { closeScreen, fillField, openTab, selectOption, tapControl, waitForText } from '../steps';
+import {
+  cancelDialog,
+  closeScreen,
+  fillField,
+  openTab,
+  selectOption,
+  tapControl,
+  waitForText,
+} from '../steps';
 import type { SceneSequence, Step } from '../types';
+
+/** Keeps the button down, because a browser would report its release as a tap on the row. */
+const swipeRowLeft: Step = async ({ page }) => {
+  const row = page.getByRole('button', { name: /^Print shop/ }).first();
+  await row.hover({ position: { x: 240, y: 20 } });
+  await page.mouse.down();
+  const top = await row.evaluate(element => element.getBoundingClientRect().top);
+  await page.mouse.move(90, top + 20, { steps: 8 });
+};
 
 const entriesAndStreams: SceneSequence = {
   name: 'entries and streams',
@@ -21,13 +38,14 @@ const entriesAndStreams: SceneSequence = {
     ],
     'stream-detail': [closeScreen, tapControl(/^Print shop/)],
     'stream-archive-dialog': [tapControl('streams.archive.action')],
+    'entry-swiped': [cancelDialog, swipeRowLeft, waitForText('common.delete')],
   },
 };
 
 const tapFirstCheckbox: Step = ({ page }) => page.getByRole('checkbox').first().click();
 
 const bills: SceneSequence = {
-  name: 'bills',
+  name: 'bills and invoices',
   accounts: ['premium', 'extreme'],
   scenes: {
     bills: [openTab('Activity'), selectOption('activity.segments.bills')],
@@ -35,6 +53,14 @@ const bills: SceneSequence = {
     'bill-payment': [closeScreen, tapFirstCheckbox],
     'bill-payment-link': [selectOption('bills.payment.methods.link')],
     'bill-unmark-dialog': [closeScreen, tapControl(/Rent/, 'checkbox')],
+    'payment-remainder-dialog': [
+      cancelDialog,
+      selectOption('activity.segments.streams'),
+      tapControl('expectedPayments.arrivedLabel'),
+      fillField('common.amount', '100'),
+      tapControl('entry.save.payment'),
+      waitForText('expectedPayments.remainder.title'),
+    ],
   },
 };
 

@@ -27,6 +27,11 @@ const freePlan: SceneSequence = {
   accounts: ['free'],
   scenes: {
     'runway-locked': openRunway,
+    'entries-search-locked': [
+      openTab('Activity'),
+      fillField('activity.search', 'zzz'),
+      waitForText('activity.locked.searchMessage'),
+    ],
     'calendar-partly-locked': [openTab('Calendar'), previousMonth, previousMonth, previousMonth],
     'calendar-locked': [previousMonth],
     'entry-hidden-date': [
@@ -115,6 +120,19 @@ const overspent: SceneSequence = {
     'streams-read-only': [selectOption('activity.segments.streams')],
     'stream-read-only': [tapControl(/^Print shop/)],
     'stream-archived': [goBack, tapControl(/^Summer camp/)],
+    'stream-missing': [
+      changeSandbox(({ server, billing }, uid) => {
+        const stream = server.listDocuments(uid, 'streams').find(({ id }) => id === 'camp');
+        const timestamp = Date.parse('2030-01-01');
+        server.putDocument(uid, 'streams', 'camp', {
+          ...Object(stream?.data),
+          updatedAt: timestamp,
+          deletedAt: timestamp,
+        });
+        return billing.emitUpdate();
+      }),
+      waitForText('streams.detail.missingTitle'),
+    ],
   },
 };
 

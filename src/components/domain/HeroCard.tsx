@@ -50,6 +50,7 @@ export function HeroCard({
       <Touchable
         aria-label={t('common.labelledValue', { label, value: figureText })}
         onPress={() => onShowBreakdown()}
+        style={tw`justify-center`}
       >
         {figure}
       </Touchable>

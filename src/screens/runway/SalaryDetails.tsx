@@ -4,6 +4,7 @@ import { BarChart } from '../../components/charts/BarChart';
 import { AppText } from '../../components/primitives/AppText';
 import { Divider } from '../../components/primitives/Divider';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useHeroTextStyle } from '../../components/primitives/useHeroTextStyle';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
@@ -14,6 +15,10 @@ import type { SustainableSalary } from '../../modules/forecast/sustainableSalary
 import type { ColorName } from '../../theme/palette';
 import { FigureSentence } from './FigureSentence';
 
+/** The screen and card paddings around the figure, in points. */
+const RESERVED_WIDTH = 74;
+const MAX_FONT_SIZE = 30;
+
 export function SalaryDetails({ result }: { result: SustainableSalary }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useNumberFormatter();
@@ -23,6 +28,7 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
   const { salary, mean, buffer, months, limit } = result;
   const { selected, chartProps } = useMonthSelection(months);
   const value = formatMoney(salary.result);
+  const { fontSize } = useHeroTextStyle(value, RESERVED_WIDTH);
 
   const getBarColor = (month: IsoMonth): ColorName =>
     limit && month >= limit.startMonth && month <= limit.endMonth ? 'orange' : 'positive';
@@ -49,7 +55,11 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
         })}
         onPress={() => showBreakdown(salary)}
       >
-        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant="display"
+          allowFontScaling={false}
+          style={{ fontSize: Math.min(MAX_FONT_SIZE, fontSize) }}
+        >
           {value}
         </AppText>
         <AppText variant="detail" color="foregroundMuted">

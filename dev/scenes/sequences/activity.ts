@@ -9,13 +9,17 @@ import {
 } from '../steps';
 import type { SceneSequence, Step } from '../types';
 
-/** Keeps the button down, because a browser would report its release as a tap on the row. */
 const swipeRowLeft: Step = async ({ page }) => {
   const row = page.getByRole('button', { name: /^Print shop/ }).first();
   await row.hover({ position: { x: 240, y: 20 } });
   await page.mouse.down();
   const top = await row.evaluate(element => element.getBoundingClientRect().top);
   await page.mouse.move(90, top + 20, { steps: 8 });
+  // A phone cancels the tap when a swipe starts, but a browser still sends a click on release.
+  await page.evaluate(() =>
+    addEventListener('click', event => event.stopPropagation(), { capture: true, once: true }),
+  );
+  await page.mouse.up();
 };
 
 const entriesAndStreams: SceneSequence = {

@@ -192,7 +192,7 @@ describe('onEntitlementChange', () => {
 
   test('a purchase that is also found unfinished is verified once', async () => {
     const { billing, verifyReceipt } = setUpBilling({ purchases: [PURCHASE] });
-    await Promise.all([subscribe(billing), billing.purchase()]);
+    await Promise.all([subscribeListener(billing), billing.purchase()]);
     expect(verifyReceipt).toHaveBeenCalledTimes(1);
   });
 

@@ -17,7 +17,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`mt-1.5 flex-row items-center justify-between gap-3`}>
+    <View style={tw`mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3`}>
       <AppText
         role="heading"
         variant={variant}

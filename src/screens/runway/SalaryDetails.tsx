@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { BarChart } from '../../components/charts/BarChart';
 import { AppText } from '../../components/primitives/AppText';
 import { Divider } from '../../components/primitives/Divider';
@@ -17,7 +18,8 @@ import { FigureSentence } from './FigureSentence';
 
 /** The screen and card paddings around the figure, in points. */
 const RESERVED_WIDTH = 74;
-const MAX_FONT_SIZE = 30;
+const FONT_SIZE = 30;
+const LINE_HEIGHT_RATIO = 1.25;
 
 export function SalaryDetails({ result }: { result: SustainableSalary }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,9 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
   const { salary, mean, buffer, months, limit } = result;
   const { selected, chartProps } = useMonthSelection(months);
   const value = formatMoney(salary.result);
-  const { fontSize } = useHeroTextStyle(value, RESERVED_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  const fittingSize = useHeroTextStyle(value, RESERVED_WIDTH).fontSize;
+  const fontSize = Math.min(FONT_SIZE * fontScale, fittingSize);
 
   const getBarColor = (month: IsoMonth): ColorName =>
     limit && month >= limit.startMonth && month <= limit.endMonth ? 'orange' : 'positive';
@@ -58,7 +62,7 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
         <AppText
           variant="display"
           allowFontScaling={false}
-          style={{ fontSize: Math.min(MAX_FONT_SIZE, fontSize) }}
+          style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
         >
           {value}
         </AppText>

@@ -95,6 +95,7 @@ export function* generateCsv(
   const nonEntryRows = listNonEntryRows(ledger);
   for (const [monthIndex, { month }] of ledger.months.entries()) {
     const progress = monthIndex / ledger.months.length;
+    const firstChunkIndex = chunks.length;
     for (const { date, entryIds } of ledger.getDays(month)) {
       const laterIndex = nonEntryRows.findIndex(row => row.date > date);
       writeRows(nonEntryRows.splice(0, laterIndex === -1 ? nonEntryRows.length : laterIndex));
@@ -103,6 +104,8 @@ export function* generateCsv(
         yield progress;
       }
     }
+    // Joining copies every character, so doing it all at the end would take several frames.
+    chunks.push(chunks.splice(firstChunkIndex).join(NEWLINE));
   }
   writeRows(nonEntryRows);
   return chunks.join(NEWLINE);

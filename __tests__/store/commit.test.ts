@@ -112,3 +112,15 @@ test('a closed store refuses writes', () => {
 
   expect(() => store.commit([writeEntry('lunch')])).toThrow(StoreUnavailableError);
 });
+
+test('hasEntry is true only for a live entry', () => {
+  const { store } = createTestStore();
+  store.commit([writeEntry('live'), writeEntry('deleted')]);
+  store.commit([deleteEntry('deleted')]);
+
+  expect(['live', 'deleted', 'unknown'].map(store.getLedger().hasEntry)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});

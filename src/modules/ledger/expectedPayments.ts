@@ -22,7 +22,7 @@ export function listOutstandingPayments(
   isMatch: (payment: ExpectedPayment) => boolean = () => true,
 ): OutstandingPayment[] {
   return ledger.expectedPayments
-    .filter(payment => isMatch(payment) && !ledger.getEntry(getArrivalEntryId(payment.id)))
+    .filter(payment => isMatch(payment) && !ledger.hasEntry(getArrivalEntryId(payment.id)))
     .map(payment => ({ ...payment, isLate: payment.date < today }))
     .sort((first, second) => compareDates(first.date, second.date));
 }

@@ -78,6 +78,8 @@ export interface Ledger {
   /** The days of `month` that have entries, ascending. */
   getDays(month: IsoMonth): readonly DaySummary[];
   getEntry(id: string): Entry | undefined;
+  /** Whether `getEntry` would find `id`. It is faster, because it validates no other field. */
+  hasEntry(id: string): boolean;
   /** The ids of the live expenses linked to `billId`, by the month of the occurrence they pay. */
   getBillPayments(billId: string): ReadonlyMap<IsoMonth, readonly string[]>;
 }

@@ -12,9 +12,10 @@ import type { MonthSummary } from '../../modules/ledger/types';
 import type { Entry } from '../../modules/records/types';
 import { CorruptValueError } from './errors';
 import type { WriteBatch } from './JournaledStorage';
-import { getDaysKey, getMonthKey, MONTH_LIST_KEY } from './storageKeys';
+import { getDaysKey, getMonthKey, getRecordKey, MONTH_LIST_KEY } from './storageKeys';
 import {
   encodeIndexValue,
+  parseJson,
   readIndexedRecord,
   readIndexValue,
   readRecord,
@@ -90,6 +91,13 @@ export class EntryIndex {
     if (this.entryCache.size >= MAX_CACHED_ENTRY_COUNT) this.entryCache.clear();
     this.entryCache.set(id, entry);
     return entry;
+  }
+
+  hasEntry(id: string): boolean {
+    const text = this.storage.getString(getRecordKey({ collection: 'entries', id }));
+    return (
+      text !== undefined && (parseJson(text) as Partial<Entry> | undefined)?.deletedAt === null
+    );
   }
 
   getBillPayments(billId: string): ReadonlyMap<IsoMonth, readonly string[]> {

@@ -14,6 +14,7 @@ export const REBUILDING_STATE: AccountState = {
     months: [],
     getDays: () => [],
     getEntry: () => undefined,
+    hasEntry: () => false,
     getBillPayments: () => new Map(),
   },
   pendingCount: 0,
@@ -46,6 +47,7 @@ export function buildLedger(
     months: entries.months,
     getDays: month => readOrReport(() => entries.getDays(month)) ?? [],
     getEntry: id => readOrReport(() => entries.getEntry(id)),
+    hasEntry: id => entries.hasEntry(id),
     getBillPayments: billId => entries.getBillPayments(billId),
   };
 }

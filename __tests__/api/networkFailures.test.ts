@@ -1,5 +1,6 @@
 import { createAccount } from '../support/emulator/admin';
 import { createSignedInDevice } from '../support/emulator/device';
+import { buildRecord } from '../support/emulator/sampleRecords';
 
 let account;
 let device;
@@ -59,4 +60,15 @@ test('a Firestore request without a reply becomes unavailable', async () => {
 test.each(Object.keys(AUTH_REQUESTS))('%s is unavailable while offline', async name => {
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   await expect(AUTH_REQUESTS[name]()).rejects.toMatchObject({ reason: 'unavailable' });
+});
+
+test('a refused write puts no record in the device log', async () => {
+  const warn = jest.spyOn(console, 'warn');
+  const remote = device.createRemoteStore(account.uid);
+  const write = { collection: 'entries', record: buildRecord('entries', { amountMinor: -1 }) };
+
+  const commit = remote.commitWrites(await remote.readUser(), [write]);
+
+  await expect(commit).rejects.toMatchObject({ code: 'denied' });
+  expect(warn).not.toHaveBeenCalled();
 });

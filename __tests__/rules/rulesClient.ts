@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, doc, getFirestore, writeBatch } from 'firebase/firestore/lite';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  writeBatch,
+  setLogLevel,
+} from 'firebase/firestore/lite';
 import { DEMO_PROJECT_ID } from '../../dev/firebase/project';
 import { LOOPBACK_HOST } from '../../dev/ports';
 import { getStack } from '../../dev/server/stack';
 import { createAccount, getUserReference } from '../support/emulator/admin';
+
+// The SDK warns about each refused request, and most rules tests expect one.
+setLogLevel('silent');
 
 /** A client that is signed in as `uid`, or signed out without one. */
 export function connectAs(uid?: string) {

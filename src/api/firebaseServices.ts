@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { Services } from '../platform/interfaces/services';
 import type { KeyValueStorage } from '../platform/interfaces/storage';
@@ -25,6 +25,8 @@ export function createFirebaseClients(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClients {
+  // The SDK logs a failed request with its body, which holds the user's amounts and notes.
+  setLogLevel('silent');
   const app = initializeApp(config, appName);
   return {
     auth: initializeAuth(app, { persistence }),

@@ -11,8 +11,6 @@ const IDLE_FRAME_COUNT = 3;
 export async function waitUntilIdle(page: Page): Promise<void> {
   await page.evaluate(async idleFrameCount => {
     await document.fonts.ready;
-    // A background render changes nothing until it commits, but it keeps the main thread busy.
-    await new Promise(resolve => requestIdleCallback(resolve));
     let frameCount = 0;
     const observer = new MutationObserver(() => (frameCount = 0));
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });

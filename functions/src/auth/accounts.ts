@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FirebaseAuthError, type Auth, type UserRecord } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import { retryOnConflict } from './retryOnConflict';
 
 export interface AccountContext {
   auth: Auth;
@@ -29,9 +30,9 @@ export async function ensureAccount(context: AccountContext, email: string): Pro
   if (!emailVerified) throw new Error(`Auth user has an unverified address: uid=${uid}`);
 
   const reference = context.firestore.collection('users').doc(uid);
-  await context.firestore.runTransaction(async transaction => {
-    if ((await transaction.get(reference)).exists) return;
-    transaction.create(reference, {
+  await retryOnConflict(async () => {
+    if ((await reference.get()).exists) return;
+    await reference.create({
       email,
       epoch: randomUUID(),
       revision: 0,

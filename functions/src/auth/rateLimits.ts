@@ -1,5 +1,6 @@
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { computeKeyedHash, type SignInContext } from './context';
+import { retryOnConflict } from './retryOnConflict';
 
 const MINUTE_MS = 60_000;
 
@@ -39,16 +40,19 @@ export function consumeQuota(
   context: SignInContext,
   subjects: Record<RateLimit['subject'], string>,
 ): Promise<boolean> {
-  return context.firestore.runTransaction(async transaction => {
-    const updates = [];
+  return retryOnConflict(async () => {
+    const batch = context.firestore.batch();
     for (const limit of RATE_LIMITS) {
       const reference = getCounterReference(context, limit, subjects[limit.subject]);
-      const storedCounter = (await transaction.get(reference)).data() as Counter | undefined;
+      const snapshot = await reference.get();
+      const storedCounter = snapshot.data() as Counter | undefined;
       const counter = incrementCounter(storedCounter, limit, context.getNow());
       if (counter.requestCount > limit.maxRequestCount) return false;
-      updates.push({ reference, counter });
+      if (storedCounter)
+        batch.update(reference, { ...counter }, { lastUpdateTime: snapshot.updateTime });
+      else batch.create(reference, counter);
     }
-    updates.forEach(({ reference, counter }) => transaction.set(reference, counter));
+    await batch.commit();
     return true;
   });
 }

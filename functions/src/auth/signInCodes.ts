@@ -2,6 +2,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../../src/modules/auth/signInCode';
 import { computeKeyedHash, type SignInContext } from './context';
+import { retryOnConflict } from './retryOnConflict';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -30,7 +31,7 @@ export async function issueCode(context: SignInContext, email: string): Promise<
   return code;
 }
 
-/** The transaction makes concurrent guesses share one attempt counter and accepts a code once. */
+/** The precondition makes concurrent guesses share one attempt counter and accepts a code once. */
 export function redeemCode(
   context: SignInContext,
   email: string,
@@ -39,16 +40,18 @@ export function redeemCode(
   const reference = getCodeReference(context, email);
   const guessHash = Buffer.from(computeKeyedHash(context, email, code));
 
-  return context.firestore.runTransaction(async transaction => {
-    const record = (await transaction.get(reference)).data() as CodeRecord | undefined;
+  return retryOnConflict(async () => {
+    const snapshot = await reference.get();
+    const precondition = { lastUpdateTime: snapshot.updateTime };
+    const record = snapshot.data() as CodeRecord | undefined;
     if (!record || record.expiresAt.toDate() <= context.getNow()) return 'expiredCode';
     if (record.attemptCount >= MAX_ATTEMPT_COUNT) return 'tooManyAttempts';
     if (timingSafeEqual(guessHash, Buffer.from(record.codeHash))) {
-      transaction.delete(reference);
+      await reference.delete(precondition);
       return 'accepted';
     }
     const attemptCount = record.attemptCount + 1;
-    transaction.update(reference, { attemptCount });
+    await reference.update({ attemptCount }, precondition);
     return attemptCount < MAX_ATTEMPT_COUNT ? 'wrongCode' : 'tooManyAttempts';
   });
 }

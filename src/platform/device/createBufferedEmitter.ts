@@ -8,16 +8,16 @@ export function createBufferedEmitter<Event extends string>(): BufferedEmitter<E
   const listeners = new Set<(event: Event) => void>();
   let bufferedEvent: Event | undefined;
 
-  function emit(event: Event): void {
+  function emitEvent(event: Event): void {
     bufferedEvent = listeners.size === 0 ? event : undefined;
     listeners.forEach(listener => listener(event));
   }
 
   return {
-    emit,
+    emit: emitEvent,
     subscribe(listener) {
       listeners.add(listener);
-      if (bufferedEvent !== undefined) emit(bufferedEvent);
+      if (bufferedEvent !== undefined) emitEvent(bufferedEvent);
       return () => {
         listeners.delete(listener);
       };

@@ -8,8 +8,8 @@ const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   'input, [role=button], [role=checkbox], [role=radio], [role=slider], [role=switch], [role=tab]';
 
-// The narrowest common phone on which a calendar week has room for seven 44-point days.
-test.use({ viewport: { width: 360, height: 780 }, contextOptions: { reducedMotion: 'reduce' } });
+// Touch targets are smallest in the narrowest supported window.
+test.use({ viewport: { width: 320, height: 780 }, contextOptions: { reducedMotion: 'reduce' } });
 test.describe.configure({ mode: 'parallel' });
 
 const ALL_RULES = {

@@ -5,23 +5,21 @@ import { HistoryLock } from '../../components/domain/HistoryLock';
 import { PremiumNotice } from '../../components/domain/PremiumNotice';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
-import { Card } from '../../components/primitives/Card';
 import { SwipeablePage } from '../../components/primitives/SwipeablePage';
 import { usePlanLimits } from '../../hooks/account/usePlan';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useCalendar } from '../../hooks/calendar/useCalendar';
 import type { TabRoutes } from '../../navigation/routes';
-import { useTheme } from '../../theme/theme';
 import { CalendarHeader } from './CalendarHeader';
 import { DayDetails } from './DayDetails';
 import { Legend } from './Legend';
+import { MonthCard } from './MonthCard';
 import { MonthGrid } from './MonthGrid';
 
 export function CalendarScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const limits = usePlanLimits();
   const { formatDate } = useDateFormatter();
@@ -44,7 +42,7 @@ export function CalendarScreen({
       header={<CalendarHeader month={month} onMoveMonth={moveMonth} onShowToday={showToday} />}
       refreshControl={<SyncRefreshControl />}
     >
-      <Card style={tw`overflow-hidden px-1 py-3`}>
+      <MonthCard>
         <SwipeablePage onSwipe={moveMonth}>
           <MonthGrid
             month={month}
@@ -54,7 +52,7 @@ export function CalendarScreen({
           />
         </SwipeablePage>
         {access !== 'locked' && <Legend days={days} />}
-      </Card>
+      </MonthCard>
       {access === 'partlyLocked' && visibleDay && (
         <PremiumNotice
           reason="history"

@@ -3,6 +3,7 @@ import {
   formatCompactMoney,
   formatMoney,
   getCurrencySymbol,
+  type MagnitudeSuffixes,
   type MoneyFormatOptions,
 } from '../modules/money/formatMoney';
 
@@ -11,7 +12,7 @@ export interface NumberFormatter {
   currency: string;
   currencySymbol: string;
   formatMoney(amountMinor: number, options?: MoneyFormatOptions): string;
-  formatCompactMoney(amountMinor: number): string;
+  formatCompactMoney(amountMinor: number, suffixes: MagnitudeSuffixes): string;
   formatPercent(rateBps: number): string;
   /** Field text for a stored amount. */
   formatAmountInput(amountMinor: number): string;
@@ -24,7 +25,8 @@ export function createNumberFormatter(currency: string, localeTag: string): Numb
     currency,
     currencySymbol: getCurrencySymbol(currency, localeTag),
     formatMoney: (amountMinor, options) => formatMoney(amountMinor, currency, localeTag, options),
-    formatCompactMoney: amountMinor => formatCompactMoney(amountMinor, currency, localeTag),
+    formatCompactMoney: (amountMinor, suffixes) =>
+      formatCompactMoney(amountMinor, currency, localeTag, suffixes),
     formatPercent: rateBps => formatPercent(rateBps, localeTag),
     formatAmountInput: amountMinor => formatAmountInput(amountMinor, localeTag),
     formatHundredths: hundredths => formatHundredths(hundredths, localeTag),

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createI18n } from '../../../src/i18n/createI18n';
 import { searchCurrencies } from '../../../src/modules/money/currencies';
 import {
   formatAmountInput,
@@ -50,13 +51,24 @@ describe('formatMoney', () => {
   });
 
   it.each([
-    [500_00, 'USD', 'en-US', '$500'],
-    [-2_500_00, 'USD', 'en-US', '−$2.5k'],
-    [1_500_000_00, 'EUR', 'de-DE', '1,5M\u00a0€'],
-    [300_000_00, 'INR', 'hi-IN', '₹3L'],
-  ])('abbreviates %d %s in %s', (amountMinor, currency, localeTag, expected) => {
-    expect(formatCompactMoney(amountMinor, currency, localeTag)).toBe(expected);
-  });
+    [500_00, 'USD', 'en-US', 'en', '$500'],
+    [-2_500_00, 'USD', 'en-US', 'en', '−$2.5k'],
+    [1_500_000_00, 'EUR', 'de-DE', 'en', '1,5M\u00a0€'],
+    [300_000_00, 'INR', 'en-IN', 'en', '₹3L'],
+    [2_500_00, 'BRL', 'pt-BR', 'pt-BR', 'R$\u00a02,5 mil'],
+    [3_000_000_00, 'BRL', 'pt-BR', 'pt-BR', 'R$\u00a03 mi'],
+    [2_000_000_000_00, 'BRL', 'pt-BR', 'pt-BR', 'R$\u00a02 bi'],
+    [4_000_00, 'INR', 'hi-IN', 'hi', '₹4 हज़ार'],
+    [300_000_00, 'INR', 'hi-IN', 'hi', '₹3 लाख'],
+    [50_000_000_00, 'INR', 'hi-IN', 'hi', '₹5 करोड़'],
+    [2_000_000_00, 'USD', 'en-US', 'hi', '$2 मिलियन'],
+  ] as const)(
+    'abbreviates %d %s in the locale %s and the language %s',
+    (amountMinor, currency, localeTag, language, expected) => {
+      const suffixes = createI18n(language).t('runway.magnitudeSuffixes', { returnObjects: true });
+      expect(formatCompactMoney(amountMinor, currency, localeTag, suffixes)).toBe(expected);
+    },
+  );
 
   it('formats a rate', () => {
     expect(formatPercent(1250, 'pt-BR')).toBe('12,5%');

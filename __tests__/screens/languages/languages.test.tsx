@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { Text as SvgText } from 'react-native-svg';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { pressControl } from '../../support/userActions';
 
@@ -50,4 +51,15 @@ test('the runway on Home follows Hindi word order', async () => {
   });
 
   expect(screen.getByText('करीब 270 दिन चलेगी')).toBeOnTheScreen();
+});
+
+test('a chart axis abbreviates amounts in the language', async () => {
+  await renderApp({ locale: HINDI_DEVICE });
+  await pressControl('रनवे', 'tab');
+
+  fireEvent(screen.getByRole('adjustable'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+  expect(screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children)).toContain(
+    '$1.2 हज़ार',
+  );
 });

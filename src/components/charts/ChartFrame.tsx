@@ -54,7 +54,8 @@ export function ChartFrame({
   const [width, setWidth] = useState(0);
 
   const values = listValueTicks(amountsMinor);
-  const ticks = values.map(value => ({ value, label: formatCompactMoney(value) }));
+  const suffixes = t('runway.magnitudeSuffixes', { returnObjects: true });
+  const ticks = values.map(value => ({ value, label: formatCompactMoney(value, suffixes) }));
   const left = Math.max(...ticks.map(tick => estimateLabelWidth(tick.label)));
   const bounds = { left, right: width - PLOT_RIGHT_INSET, top: PLOT_TOP, bottom: PLOT_BOTTOM };
   const plot = createPlot(bounds, pointCount, values);

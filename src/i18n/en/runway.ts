@@ -24,6 +24,7 @@ export const runway = {
     days: { label: 'Days to look ahead', short: '{{length}}D' },
     locked: '{{range}}, with Premium',
   },
+  magnitudeSuffixes: { thousand: 'k', lakh: 'L', million: 'M', crore: 'Cr', billion: 'B' },
   cashFlow: {
     title: 'Cash flow',
     chart: 'Chart of money in and out by month',

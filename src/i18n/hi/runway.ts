@@ -23,6 +23,13 @@ export const runway: typeof en.runway = {
     days: { label: 'आगे के दिन', short: '{{length}} दिन' },
     locked: '{{range}}, प्रीमियम के साथ',
   },
+  magnitudeSuffixes: {
+    thousand: ' हज़ार',
+    lakh: ' लाख',
+    million: ' मिलियन',
+    crore: ' करोड़',
+    billion: ' अरब',
+  },
   cashFlow: {
     title: 'कैश फ़्लो',
     chart: 'हर महीने आए और गए पैसे का चार्ट',

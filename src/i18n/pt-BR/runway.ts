@@ -26,6 +26,13 @@ export const runway: typeof en.runway = {
     days: { label: 'Dias de previsão', short: '{{length}}D' },
     locked: '{{range}}, com o Premium',
   },
+  magnitudeSuffixes: {
+    thousand: ' mil',
+    lakh: ' lakh',
+    million: ' mi',
+    crore: ' crore',
+    billion: ' bi',
+  },
   cashFlow: {
     title: 'Fluxo de caixa',
     chart: 'Gráfico de entradas e saídas por mês',

@@ -16,6 +16,12 @@ export interface MoneyParts {
   suffix: string;
 }
 
+/** The text after the digits for each magnitude, with a leading space where the language has one. */
+export type MagnitudeSuffixes = Record<
+  'thousand' | 'lakh' | 'million' | 'crore' | 'billion',
+  string
+>;
+
 type CurrencyDisplay = 'symbol' | 'narrowSymbol';
 
 const MINUS_SIGN = '\u2212';
@@ -24,15 +30,15 @@ const LAST_DIGIT = /\p{Nd}(?=\P{Nd}*$)/u;
 
 /** Descending. Each `size` is in whole units. */
 const WESTERN_MAGNITUDES = [
-  { size: 1e9, symbol: 'B' },
-  { size: 1e6, symbol: 'M' },
-  { size: 1e3, symbol: 'k' },
-];
+  { size: 1e9, name: 'billion' },
+  { size: 1e6, name: 'million' },
+  { size: 1e3, name: 'thousand' },
+] as const;
 const INDIAN_MAGNITUDES = [
-  { size: 1e7, symbol: 'Cr' },
-  { size: 1e5, symbol: 'L' },
-  { size: 1e3, symbol: 'k' },
-];
+  { size: 1e7, name: 'crore' },
+  { size: 1e5, name: 'lakh' },
+  { size: 1e3, name: 'thousand' },
+] as const;
 
 function getCurrencyFormat(
   currency: string,
@@ -74,17 +80,21 @@ export function getCurrencySymbol(
   return formattedZero.replace(LAST_DIGIT, '').replace(FORMAT_CONTROLS, '').trim();
 }
 
-/** A chart axis label such as `$2.5k`, or `₹3L` in an Indian locale. */
+/**
+ * A chart axis label such as `$2.5k`, `R$ 2,5 mil` or, in an Indian locale, `₹3L`. Hermes on iOS has
+ * no compact notation, so the caller supplies `suffixes`.
+ */
 export function formatCompactMoney(
   amountMinor: number,
   currency: string,
   localeTag: string,
+  suffixes: MagnitudeSuffixes,
 ): string {
   const units = Math.abs(amountMinor) / 100;
   const magnitudes = /-IN\b/.test(localeTag) ? INDIAN_MAGNITUDES : WESTERN_MAGNITUDES;
-  const { size = 1, symbol = '' } = magnitudes.find(magnitude => units >= magnitude.size) ?? {};
+  const magnitude = magnitudes.find(({ size }) => units >= size);
   const unsignedText = getCurrencyFormat(currency, localeTag, 0)
-    .format(units / size)
-    .replace(LAST_DIGIT, `$&${symbol}`);
+    .format(units / (magnitude?.size ?? 1))
+    .replace(LAST_DIGIT, `$&${magnitude ? suffixes[magnitude.name] : ''}`);
   return amountMinor < 0 ? MINUS_SIGN + unsignedText : unsignedText;
 }

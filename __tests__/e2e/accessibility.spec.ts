@@ -13,8 +13,13 @@ test.use({ viewport: { width: 320, height: 780 }, contextOptions: { reducedMotio
 test.describe.configure({ mode: 'parallel' });
 
 const ALL_RULES = {
-  // A phone's scroll view takes keyboard and screen-reader input without being focusable.
-  rules: { 'scrollable-region-focusable': { enabled: false } },
+  rules: {
+    // It asks for a `tabindex` on a scrolling <div> of plain text, such as the Terms. A phone's scroll
+    // view is a native control that takes keyboard, switch and screen-reader input without one.
+    'scrollable-region-focusable': { enabled: false },
+    // It scans every element, and its findings are below the impact that fails this test.
+    region: { enabled: false },
+  },
 };
 /** A change of theme changes only colours, so the other rules would repeat their results. */
 const COLOR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };

@@ -22,12 +22,6 @@ function measureOverflow(page: Page): Promise<number> {
   }, SHEET_HEIGHT_FRACTION);
 }
 
-/** A background render changes nothing until it commits, but it keeps the main thread busy. */
-async function waitForBackgroundRender(page: Page): Promise<void> {
-  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
-  await waitUntilIdle(page);
-}
-
 /** Repeats, because a virtualized list renders more rows in a taller window. */
 async function fitViewportToContent(page: Page, { width, height }: ViewportSize): Promise<void> {
   const overflow = await measureOverflow(page);
@@ -43,10 +37,10 @@ for (const { title, account, scenes } of SCENE_RUNS) {
     if (!viewport) throw new Error(`The project "${project.name}" sets no viewport.`);
 
     for await (const sceneName of playScenes(page, account, scenes)) {
-      await waitForBackgroundRender(page);
       await fitViewportToContent(page, viewport);
       await page.screenshot({
         path: join(ROOT_DIRECTORY, 'screenshots', project.name, account, `${sceneName}.png`),
+        animations: 'disabled',
       });
       await page.setViewportSize(viewport);
     }

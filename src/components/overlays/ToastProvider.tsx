@@ -2,12 +2,10 @@ import { useCallback, useEffect, useState, type ReactElement, type ReactNode } f
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
-import { ToastContext } from '../../hooks/overlays/useShowToast';
+import { TOAST_DURATION_MS, ToastContext } from '../../hooks/overlays/useShowToast';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
-
-const TOAST_DURATION_MS = 3_500;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();

@@ -2,11 +2,10 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
-import { FailureScreen } from './components/layout/FailureScreen';
-import { Button } from './components/primitives/Button';
-import { createI18n } from './i18n/createI18n';
-import { matchLanguage } from './i18n/languages';
+import { TranslationProvider } from './components/layout/TranslationProvider';
+import { matchLanguage, type Language } from './i18n/languages';
 import type { Services } from './platform/interfaces/services';
+import { LaunchFailureScreen } from './screens/account/LaunchFailureScreen';
 import { LaunchScreen } from './screens/account/LaunchScreen';
 import { ColorSchemeContext } from './theme/theme';
 
@@ -15,19 +14,9 @@ type LaunchState =
   | { status: 'failed'; message: string }
   | { status: 'ready'; services: Services };
 
-function LaunchFailure({
-  message,
-  onRetry,
-}: {
-  message: string;
-  onRetry: () => void;
-}): ReactElement {
-  const { t } = createI18n(matchLanguage([Intl.DateTimeFormat().resolvedOptions().locale]));
-  return (
-    <FailureScreen title={t('app.launchFailure.title')} message={message}>
-      <Button label={t('common.tryAgain')} onPress={onRetry} />
-    </FailureScreen>
-  );
+/** Without the services there is no stored preference, so the language is the runtime's default. */
+function getRuntimeLanguage(): Language {
+  return matchLanguage([Intl.DateTimeFormat().resolvedOptions().locale]);
 }
 
 /** The component that a phone entry point registers. It shows the app once `loadServices` resolves. */
@@ -56,10 +45,12 @@ export function createRootComponent(loadServices: () => Promise<Services>): Comp
         <ColorSchemeContext value={scheme}>
           {launch.status === 'loading' && <LaunchScreen />}
           {launch.status === 'failed' && (
-            <LaunchFailure
-              message={launch.message}
-              onRetry={() => setLaunch({ status: 'loading' })}
-            />
+            <TranslationProvider language={getRuntimeLanguage()}>
+              <LaunchFailureScreen
+                errorMessage={launch.message}
+                onRetry={() => setLaunch({ status: 'loading' })}
+              />
+            </TranslationProvider>
           )}
           {launch.status === 'ready' && <App services={launch.services} />}
         </ColorSchemeContext>

@@ -4,6 +4,8 @@
  * the app starts signed out. `?now=` stops the clock at an ISO time. The colour scheme and the
  * language follow the browser.
  */
+import { createElement } from 'react';
+import { createRootComponent } from '../../src/createRootComponent';
 import { toIsoDate } from '../../src/modules/dates/days';
 import { DEFAULT_SETTINGS } from '../../src/modules/records/settings';
 import { createMemoryEnvironment, type MemoryEnvironment } from '../fakes/memoryEnvironment';
@@ -14,6 +16,8 @@ import { SANDBOX_ACCOUNTS } from './sandboxAccounts';
 declare global {
   interface Window {
     sandbox: MemoryEnvironment;
+    /** Replaces the app with the phone's root component, whose services fail to load. */
+    simulateLaunchFailure(errorMessage: string): void;
   }
 }
 
@@ -39,4 +43,6 @@ if (account) {
 window.sandbox = environment;
 // The screen benchmark measures the launch from this mark, which leaves the seeding out.
 performance.mark('launch');
-renderPhone(environment.services);
+const root = renderPhone(environment.services);
+window.simulateLaunchFailure = errorMessage =>
+  root.render(createElement(createRootComponent(() => Promise.reject(new Error(errorMessage)))));

@@ -18,6 +18,7 @@ export const app = {
   },
   launchFailure: {
     title: 'Tideover could not start',
+    detail: 'Technical detail: {{errorMessage}}',
   },
   openFailure: {
     title: 'Your records could not be opened',

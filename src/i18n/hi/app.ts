@@ -18,7 +18,7 @@ export const app: typeof en.app = {
     title: 'कुछ गड़बड़ हो गई',
     message: 'यह स्क्रीन नहीं दिख पाई। आपका सेव किया सब कुछ फ़ोन में मौजूद है।',
   },
-  launchFailure: { title: 'Tideover शुरू नहीं हो पाया' },
+  launchFailure: { title: 'Tideover शुरू नहीं हो पाया', detail: 'तकनीकी जानकारी: {{errorMessage}}' },
   openFailure: {
     title: 'आपके रिकॉर्ड नहीं खुल पाए',
     message: 'कुछ भी बदला नहीं है। फ़ोन अनलॉक करें, देखें कि स्टोरेज खाली है, और फिर कोशिश करें।',

@@ -18,7 +18,10 @@ export const app: typeof en.app = {
     title: 'Algo deu errado',
     message: 'Não foi possível mostrar esta tela. Tudo o que você salvou continua no celular.',
   },
-  launchFailure: { title: 'O Tideover não conseguiu iniciar' },
+  launchFailure: {
+    title: 'O Tideover não conseguiu iniciar',
+    detail: 'Detalhe técnico: {{errorMessage}}',
+  },
   openFailure: {
     title: 'Não foi possível abrir seus registros',
     message: 'Nada foi alterado. Desbloqueie o celular, veja se há espaço livre e tente de novo.',

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
+import type { CollectionName } from '../../src/modules/records/types';
 import type { TabRoutes } from '../../src/navigation/routes';
 import type { MemoryEnvironment } from '../fakes/memoryEnvironment';
 import type { Step, StepContext } from './types';
@@ -41,6 +42,11 @@ export function fillField(label: Label, text: string): Step {
     context.page.getByRole('textbox', { name: createPattern(context, label) }).fill(text);
 }
 
+/** Uses the dialog that stands in for the system date picker, whose labels are not translated. */
+export function pickDate(date: string): Step[] {
+  return [tapControl('common.today'), fillField(/YYYY-MM-DD/, date), tapControl(/^Set date$/)];
+}
+
 export function waitForText(label: Label): Step {
   return context =>
     context.page
@@ -59,6 +65,26 @@ export function changeSandbox(change: (sandbox: MemoryEnvironment, uid: string) 
   };
 }
 
+/** Deletes a record on the server, as another device would, and starts a sync. */
+export function deleteRemoteRecord(collection: CollectionName, id: string): Step {
+  return ({ page }) =>
+    page.evaluate(
+      target => {
+        const { accountStorages, server, billing } = window.sandbox;
+        const [uid = ''] = accountStorages.keys();
+        const documents = server.listDocuments(uid, target.collection);
+        const timestamp = Date.parse('2030-01-01');
+        server.putDocument(uid, target.collection, target.id, {
+          ...Object(documents.find(document => document.id === target.id)?.data),
+          updatedAt: timestamp,
+          deletedAt: timestamp,
+        });
+        return billing.emitUpdate();
+      },
+      { collection, id },
+    );
+}
+
 export const goBack = tapControl('common.back');
 export const closeScreen = tapControl('common.close');
 export const cancelDialog = tapControl('common.cancel');
@@ -68,6 +94,10 @@ export const openSettings = tapControl('home.settings');
 export const openRunway = [openTab('Runway'), waitForText('runway.forecast.title')];
 export const goOffline = changeSandbox(({ device }) => device.network.setOnline(false));
 export const goOnline = changeSandbox(({ device }) => device.network.setOnline(true));
+export const grantPremium = changeSandbox(({ server, billing }, uid) => {
+  server.setPremium(uid, true);
+  return billing.emitUpdate();
+});
 export const saveExpense = [
   tapControl('app.addEntry'),
   fillField('common.amount', '12'),

@@ -1,8 +1,10 @@
 import {
   cancelDialog,
   closeScreen,
+  deleteRemoteRecord,
   fillField,
   openTab,
+  pickDate,
   selectOption,
   tapControl,
   waitForText,
@@ -33,9 +35,18 @@ const entriesAndStreams: SceneSequence = {
     ],
     'entries-filter-sheet': [tapControl('activity.filter.title')],
     'entries-filtered': [selectOption(/^Illustration/), fillField('activity.search', 'cover')],
+    'entries-reserves': [
+      fillField('activity.search', ''),
+      tapControl('activity.filter.title'),
+      selectOption('activity.filter.types.nonEntry'),
+      waitForText('reserves.release.titles.emergency'),
+    ],
     streams: [selectOption('activity.segments.streams')],
     'expected-payment-form': [tapControl('expectedPayments.addLabel')],
+    'expected-payment-edit': [closeScreen, tapControl(/Invoice 42|A long note/)],
+    'expected-payment-delete-dialog': [tapControl('common.delete')],
     'stream-form-error': [
+      cancelDialog,
       closeScreen,
       tapControl('activity.add.streams'),
       tapControl('streams.form.save'),
@@ -43,6 +54,7 @@ const entriesAndStreams: SceneSequence = {
     'stream-detail': [closeScreen, tapControl(/^Print shop/)],
     'stream-archive-dialog': [tapControl('streams.archive.action')],
     'entry-swiped': [cancelDialog, swipeRowLeft, waitForText('common.delete')],
+    'stream-form-edit': [tapControl('streams.form.editTitle')],
   },
 };
 
@@ -54,7 +66,8 @@ const bills: SceneSequence = {
   scenes: {
     bills: [openTab('Activity'), selectOption('activity.segments.bills')],
     'bill-form': [tapControl(/^Rent/)],
-    'bill-payment': [closeScreen, tapFirstCheckbox],
+    'bill-delete-dialog': [tapControl('common.delete')],
+    'bill-payment': [cancelDialog, closeScreen, tapFirstCheckbox],
     'bill-payment-link': [selectOption('bills.payment.methods.link')],
     'bill-unmark-dialog': [closeScreen, tapControl(/Rent/, 'checkbox')],
     'payment-remainder-dialog': [
@@ -68,4 +81,95 @@ const bills: SceneSequence = {
   },
 };
 
-export const ACTIVITY_SEQUENCES = [entriesAndStreams, bills];
+const firstRecords: SceneSequence = {
+  name: 'first bill and stream',
+  accounts: ['empty'],
+  scenes: {
+    'bill-form-error': [
+      openTab('Activity'),
+      selectOption('activity.segments.bills'),
+      tapControl('bills.add'),
+      selectOption('bills.form.repeats.monthly'),
+      ...pickDate('2027-03-20'),
+      tapControl('bills.form.save'),
+    ],
+    'bill-payment-overdue': [
+      fillField('common.amount', '45'),
+      fillField('bills.form.name', 'Phone'),
+      selectOption('bills.form.repeats.none'),
+      tapControl('bills.form.save'),
+      tapFirstCheckbox,
+    ],
+    'bill-payment-no-expenses': [selectOption('bills.payment.methods.link')],
+    'bills-nothing-due': [
+      selectOption('bills.payment.methods.log'),
+      tapControl('bills.payment.save'),
+      waitForText('bills.nothingDue'),
+    ],
+    'entry-pays-bill': [selectOption('activity.segments.entries'), tapControl(/^Phone/)],
+    'stream-form-rate-errors': [
+      closeScreen,
+      selectOption('activity.segments.streams'),
+      tapControl('streams.add'),
+      fillField('streams.form.name', 'Tutoring'),
+      fillField('streams.form.hourlyRate', '12,5,0'),
+      fillField('streams.form.taxRate', '75'),
+      tapControl('streams.form.save'),
+    ],
+    'streams-never-paid': [
+      fillField('streams.form.hourlyRate', '40'),
+      fillField('streams.form.taxRate', '15'),
+      tapControl('streams.form.save'),
+      waitForText('expectedPayments.empty'),
+    ],
+    'stream-detail-never-paid': [tapControl(/^Tutoring/)],
+    'stream-delete-dialog': [tapControl('streams.delete.action')],
+    'stream-detail-hidden-payments': [
+      cancelDialog,
+      tapControl('streams.detail.logPayment'),
+      fillField('entry.hours', '3'),
+      ...pickDate('2026-10-01'),
+      tapControl('entry.save.payment'),
+      tapControl('entry.alreadyInBalance.no'),
+      waitForText('streams.detail.hiddenPayments'),
+    ],
+  },
+};
+
+/** Makes each slice of a search appear slow, and drops the timer that would start the second one. */
+const startSuspendedSearch: Step = async context => {
+  const restoreTimers = await context.page.evaluateHandle(() => {
+    const [{ now }, { setTimeout }] = [Date, window];
+    let time = now();
+    Date.now = () => (time += 100);
+    Object.assign(window, {
+      setTimeout: (callback: TimerHandler, delayMs: number) =>
+        delayMs && setTimeout(callback, delayMs),
+    });
+    return () => {
+      Date.now = now;
+      Object.assign(window, { setTimeout });
+    };
+  });
+  await fillField('activity.search', 'cover')(context);
+  await context.page.getByRole('progressbar').waitFor();
+  await restoreTimers.evaluate(restore => restore());
+};
+
+const interruptions: SceneSequence = {
+  name: 'remote deletion and slow search',
+  accounts: ['premium'],
+  scenes: {
+    'restore-dialog': [
+      openTab('Activity'),
+      fillField('activity.search', 'Cat food'),
+      tapControl(/^Cat food/),
+      deleteRemoteRecord('entries', 'cat-food'),
+      tapControl('entry.save.expense'),
+      waitForText('common.restoreDialog.title'),
+    ],
+    'entries-searching': [cancelDialog, closeScreen, startSuspendedSearch],
+  },
+};
+
+export const ACTIVITY_SEQUENCES = [entriesAndStreams, bills, firstRecords, interruptions];

@@ -1,26 +1,24 @@
 import {
   changeSandbox,
   closeScreen,
+  deleteRemoteRecord,
   fillField,
   goBack,
   goOffline,
   goOnline,
+  grantPremium,
   openSettings,
   openRunway,
   openTab,
+  pickDate,
   selectOption,
   tapControl,
   waitForText,
 } from '../steps';
-import type { SceneSequence, Step } from '../types';
+import type { SceneSequence } from '../types';
 
 const previousMonth = tapControl('calendar.previousMonth');
 const subscribe = tapControl('paywall.subscribeFor');
-
-/** Uses the dialog that stands in for the system date picker, whose labels are not translated. */
-function pickDate(date: string): Step[] {
-  return [tapControl('common.today'), fillField(/YYYY-MM-DD/, date), tapControl(/^Set date$/)];
-}
 
 const freePlan: SceneSequence = {
   name: 'free plan',
@@ -84,10 +82,7 @@ const paywall: SceneSequence = {
       waitForText('paywall.restoring'),
     ],
     'tax-summary-locked': [
-      changeSandbox(({ server, billing }, uid) => {
-        server.setPremium(uid, true);
-        billing.emitUpdate();
-      }),
+      grantPremium,
       waitForText('paywall.unlocked'),
       goBack,
       tapControl('home.taxHeld'),
@@ -99,13 +94,7 @@ const paywall: SceneSequence = {
       }),
       waitForText('taxSummary.locked.title'),
     ],
-    'tax-summary-empty': [
-      changeSandbox(({ server, billing }, uid) => {
-        server.setPremium(uid, true);
-        return billing.emitUpdate();
-      }),
-      waitForText('taxSummary.empty.title'),
-    ],
+    'tax-summary-empty': [grantPremium, waitForText('taxSummary.empty.title')],
   },
 };
 
@@ -121,16 +110,7 @@ const overspent: SceneSequence = {
     'stream-read-only': [tapControl(/^Print shop/)],
     'stream-archived': [goBack, tapControl(/^Summer camp/)],
     'stream-missing': [
-      changeSandbox(({ server, billing }, uid) => {
-        const stream = server.listDocuments(uid, 'streams').find(({ id }) => id === 'camp');
-        const timestamp = Date.parse('2030-01-01');
-        server.putDocument(uid, 'streams', 'camp', {
-          ...Object(stream?.data),
-          updatedAt: timestamp,
-          deletedAt: timestamp,
-        });
-        return billing.emitUpdate();
-      }),
+      deleteRemoteRecord('streams', 'camp'),
       waitForText('streams.detail.missingTitle'),
     ],
   },

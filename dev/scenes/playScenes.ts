@@ -34,6 +34,11 @@ export async function waitUntilIdle(page: Page): Promise<void> {
   }, IDLE_FRAME_COUNT);
 }
 
+/** The text size of the running Playwright project. */
+export function getFontScale(): number {
+  return test.info().project.metadata.fontScale ?? 1;
+}
+
 /**
  * Opens `account` in the sandbox, and yields the name of each scene while `page` shows it. A toast
  * appears only in a scene whose name ends in `toast`.
@@ -43,9 +48,10 @@ export async function* playScenes(
   account: string,
   scenes: SceneSequence['scenes'],
 ): AsyncGenerator<string> {
-  const { fontScale = 1 } = test.info().project.metadata;
   await interceptTimers(page);
-  await page.goto(`/sandbox.html?account=${account}&now=${SANDBOX_TIME}&fontScale=${fontScale}`);
+  await page.goto(
+    `/sandbox.html?account=${account}&now=${SANDBOX_TIME}&fontScale=${getFontScale()}`,
+  );
   await page.getByRole('heading').first().waitFor();
   const language = matchLanguage([await page.evaluate(() => navigator.language)]);
   const context = { page, translations: createI18n(language) };

@@ -1,5 +1,5 @@
-// `npm run screenshots` writes screenshots/<language>-<scheme>-<width>/<account>/<scene>.png and
-// docs/images/. To filter by variant, sequence or account: npm run screenshots -- -g 'hi-dark.*settings'
+// `npm run screenshots` writes screenshots/<variant>/<account>/<scene>.png and docs/images/.
+// To filter by variant, sequence or account: npm run screenshots -- -g 'hi-dark.*settings'
 import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import e2eConfig, { PREVIEW_SERVER } from '../../playwright.config';
@@ -20,6 +20,12 @@ const variants = Object.entries(LOCALES).flatMap(([language, locale]) =>
   ),
 );
 
+/** At 200% text size: the common phone, and the worst case of the longest text in the least room. */
+const largeTextVariants = [
+  { name: 'large-text-en-390', use: { locale: LOCALES.en, viewport: LARGE_PHONE } },
+  { name: 'large-text-pt-BR-320', use: { locale: LOCALES['pt-BR'], viewport: SMALL_PHONE } },
+].map(variant => ({ ...variant, testMatch: 'screenshots.spec.ts', metadata: { fontScale: 2 } }));
+
 export default defineConfig({
   ...e2eConfig,
   testDir: '.',
@@ -31,6 +37,7 @@ export default defineConfig({
   webServer: { ...PREVIEW_SERVER, cwd: ROOT_DIRECTORY },
   projects: [
     ...variants,
+    ...largeTextVariants,
     {
       name: 'readme',
       testMatch: 'readmeImages.spec.ts',

@@ -2,9 +2,9 @@ import { join } from 'node:path';
 import { test, type Page, type ViewportSize } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../server/stack';
 import { SCENE_RUNS } from './catalogue';
-import { playScenes, waitUntilIdle } from './playScenes';
+import { getFontScale, playScenes, waitUntilIdle } from './playScenes';
 
-/** A list that pages as it scrolls has no end, so its screenshot stops here. */
+/** A list that pages as it scrolls has no end, so its screenshot stops here at 100% text size. */
 const MAX_HEIGHT = 4_000;
 /** A sheet takes only this fraction of the height that the window gains. */
 const SHEET_HEIGHT_FRACTION = 0.88;
@@ -23,13 +23,17 @@ function measureOverflow(page: Page): Promise<number> {
 }
 
 /** Repeats, because a virtualized list renders more rows in a taller window. */
-async function fitViewportToContent(page: Page, { width, height }: ViewportSize): Promise<void> {
+async function fitViewportToContent(
+  page: Page,
+  { width, height }: ViewportSize,
+  maxHeight: number,
+): Promise<void> {
   const overflow = await measureOverflow(page);
-  if (overflow === 0 || height === MAX_HEIGHT) return;
-  const viewport = { width, height: Math.min(MAX_HEIGHT, height + overflow) };
+  if (overflow === 0 || height === maxHeight) return;
+  const viewport = { width, height: Math.min(maxHeight, height + overflow) };
   await page.setViewportSize(viewport);
   await waitUntilIdle(page);
-  await fitViewportToContent(page, viewport);
+  await fitViewportToContent(page, viewport, maxHeight);
 }
 
 for (const { title, account, scenes } of SCENE_RUNS) {
@@ -37,7 +41,7 @@ for (const { title, account, scenes } of SCENE_RUNS) {
     if (!viewport) throw new Error(`The project "${project.name}" sets no viewport.`);
 
     for await (const sceneName of playScenes(page, account, scenes)) {
-      await fitViewportToContent(page, viewport);
+      await fitViewportToContent(page, viewport, MAX_HEIGHT * getFontScale());
       await page.screenshot({
         path: join(ROOT_DIRECTORY, 'screenshots', project.name, account, `${sceneName}.png`),
         animations: 'disabled',

@@ -38,7 +38,7 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-type TextStyles = Record<TextVariant, TextStyle>;
+type TextStyles = Record<TextVariant, TextStyle & { fontSize: number }>;
 
 const FONT_WEIGHTS: Record<string, TextStyle['fontWeight']> = {
   [regular]: '400',

@@ -5,6 +5,7 @@ import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { IconBadge } from '../primitives/IconBadge';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 
 interface ProportionRowProps extends RecordStyle {
   title: string;
@@ -33,12 +34,13 @@ export function ProportionRow({
   onPress,
 }: ProportionRowProps): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => onPress()} style={tw`flex-row items-center gap-3 py-1`}>
-      <IconBadge name={icon} color={iconColor} />
+      {!isLargeText && <IconBadge name={icon} color={iconColor} />}
       <View style={tw`flex-1 gap-1.5`}>
         <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-          <AppText variant="row" numberOfLines={2} style={tw`shrink`}>
+          <AppText variant="row" numberOfLines={isLargeText ? 4 : 2} style={tw`shrink`}>
             {title}
           </AppText>
           <AppText variant="amount">{value}</AppText>

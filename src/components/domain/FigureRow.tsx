@@ -46,7 +46,7 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
             style={tw.style(
               'min-h-11 max-w-full',
               isStacked
-                ? 'w-full flex-row flex-wrap content-center items-center justify-between gap-x-3'
+                ? 'w-full flex-row flex-wrap content-center items-center justify-between gap-x-3 py-1'
                 : 'justify-center gap-0.5',
             )}
           >

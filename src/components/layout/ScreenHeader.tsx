@@ -14,6 +14,8 @@ interface ScreenHeaderProps {
 
 /** A longer title, such as a stream's name, is set smaller so that it fits on two lines. */
 const MAX_LARGE_TITLE_LENGTH = 24;
+/** The header is pinned, so its text is capped to leave room for the content. */
+const MAX_FONT_SCALE = 1.4;
 
 export function ScreenHeader({
   title,
@@ -28,7 +30,7 @@ export function ScreenHeader({
       {leading}
       <View style={tw`flex-1`}>
         {caption ? (
-          <AppText variant="caption" color="foregroundMuted">
+          <AppText variant="caption" color="foregroundMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {caption}
           </AppText>
         ) : null}
@@ -37,7 +39,7 @@ export function ScreenHeader({
             role="heading"
             variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : titleVariant}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type RefreshControlProps } from 'react-native';
+import { ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../../theme/theme';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 import { Screen } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 import { useBottomPadding } from './useBottomPadding';
@@ -8,7 +9,7 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface ScrollScreenProps {
   header?: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned above the keyboard. With large text it follows the content, which it would crowd out. */
   footer?: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
   children: ReactNode;
@@ -25,6 +26,7 @@ export function ScrollScreen({
   const { tw } = useTheme();
   const bottomPadding = useBottomPadding();
   const focusedInputScroll = useFocusedInputScroll();
+  const isFooterPinned = !useIsLargeText();
   return (
     <Screen>
       {header}
@@ -35,12 +37,13 @@ export function ScrollScreen({
         refreshControl={refreshControl}
         contentContainerStyle={[
           tw`grow gap-3 px-5`,
-          { paddingBottom: footer ? FOOTER_GAP : bottomPadding },
+          { paddingBottom: footer && isFooterPinned ? FOOTER_GAP : bottomPadding },
         ]}
       >
         {children}
+        {footer && !isFooterPinned ? <View style={tw`mt-auto gap-1 pt-2`}>{footer}</View> : null}
       </ScrollView>
-      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      {footer && isFooterPinned ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </Screen>
   );
 }

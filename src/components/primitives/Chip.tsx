@@ -30,7 +30,7 @@ export function Chip({
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={tw.style(
-        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3.5 py-1',
         isSelected ? 'border-brand bg-brand/20' : 'border-outline bg-controlBackground',
       )}
     >
@@ -40,7 +40,6 @@ export function Chip({
       <AppText
         variant="label"
         color={isSelected ? 'foreground' : 'foregroundSecondary'}
-        numberOfLines={1}
         style={tw`shrink`}
       >
         {label}

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -32,6 +33,9 @@ export interface ListRowProps extends Pick<
 
 const MIN_TITLE_WIDTH = 84;
 const AVERAGE_LETTER_WIDTH = 8.4;
+const TITLE_LINE_COUNT = 3;
+/** The points of the window's width that each part takes from the text. */
+const PART_WIDTHS = { padding: 74, icon: 42, control: 56, chevron: 26 };
 
 /** The value moves below the title when less than this width, in points, is left for the title. */
 function estimateTitleWidth(title: string): number {
@@ -58,10 +62,24 @@ export function ListRow({
   const { tw } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
+  const hasIcon = icon !== undefined && !isLargeText;
+  const reservedWidth =
+    PART_WIDTHS.padding +
+    (hasIcon ? PART_WIDTHS.icon : 0) +
+    (control ? PART_WIDTHS.control : 0) +
+    (hasChevron ? PART_WIDTHS.chevron : 0);
+  // Large text gets twice the lines, so that it shows about as many words.
+  const lineCountFactor = isLargeText ? 2 : 1;
   // In a compact window the value shares a line only with the whole title, and the subtitle runs below both.
   const titleWidth = isCompact && value ? 'auto' : estimateTitleWidth(title) * fontScale;
   const subtitleText = subtitle ? (
-    <AppText variant="caption" color="foregroundMuted" numberOfLines={subtitleLineCount}>
+    <AppText
+      variant="caption"
+      color="foregroundMuted"
+      numberOfLines={subtitleLineCount && subtitleLineCount * lineCountFactor}
+      reservedWidth={reservedWidth}
+    >
       {subtitle}
     </AppText>
   ) : null;
@@ -72,11 +90,16 @@ export function ListRow({
   );
   const content = (
     <>
-      {icon && <IconBadge name={icon} color={iconColor} />}
+      {hasIcon && <IconBadge name={icon} color={iconColor} />}
       <View style={tw`flex-1`}>
         <View style={tw`flex-row flex-wrap items-center gap-x-2.5`}>
           <View style={[tw`shrink grow`, { flexBasis: titleWidth }]}>
-            <AppText variant={isCompact ? 'label' : 'row'} color={titleColor} numberOfLines={3}>
+            <AppText
+              variant={isCompact ? 'label' : 'row'}
+              color={titleColor}
+              numberOfLines={TITLE_LINE_COUNT * lineCountFactor}
+              reservedWidth={reservedWidth}
+            >
               {title}
             </AppText>
             {!isCompact && subtitleText}
@@ -85,7 +108,11 @@ export function ListRow({
             <View
               style={tw`shrink ${isCompact ? 'flex-row flex-wrap items-baseline gap-x-1.5' : 'items-end'}`}
             >
-              <AppText variant={isCompact ? 'label' : 'amount'} color={valueColor}>
+              <AppText
+                variant={isCompact ? 'label' : 'amount'}
+                color={valueColor}
+                reservedWidth={reservedWidth}
+              >
                 {value}
               </AppText>
               {valueCaption ? (

@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
+import { useIsLargeText } from './useIsLargeText';
 
 const TONES = {
   info: { icon: 'information-circle-outline', color: 'brandText' },
@@ -32,14 +33,20 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { tw } = useTheme();
   const { color } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
-      style={tw`flex-row items-center gap-2.5 rounded-control border border-${color}/25 bg-controlBackground p-3`}
+      style={tw`${isLargeText ? 'gap-1' : 'flex-row items-center gap-2.5'} rounded-control border border-${color}/25 bg-controlBackground p-3`}
     >
       <View style={tw`absolute inset-0 rounded-control bg-${color}/5`} />
       <Icon name={icon} color={color} size={18} />
-      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2`}>
+      <View
+        style={tw.style(
+          'flex-row flex-wrap items-center gap-x-3 gap-y-2',
+          !isLargeText && 'flex-1',
+        )}
+      >
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
           variant="detail"

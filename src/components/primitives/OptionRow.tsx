@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface OptionRowProps {
   label: string;
@@ -15,6 +17,7 @@ interface OptionRowProps {
 /** One option of a single-choice list. */
 export function OptionRow({ label, code, isSelected, onPress }: OptionRowProps): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
@@ -26,12 +29,14 @@ export function OptionRow({ label, code, isSelected, onPress }: OptionRowProps):
         isSelected ? 'border-brand bg-brand/20' : 'border-outline bg-cardBackground',
       )}
     >
-      {code ? (
-        <AppText variant="row" color="brandText" style={tw`min-w-10`}>
-          {code}
-        </AppText>
-      ) : null}
-      <AppText style={tw`flex-1`}>{label}</AppText>
+      <View style={tw.style('flex-1', !isLargeText && 'flex-row items-center gap-3')}>
+        {code ? (
+          <AppText variant="row" color="brandText" style={tw`min-w-10`}>
+            {code}
+          </AppText>
+        ) : null}
+        <AppText style={tw`shrink`}>{label}</AppText>
+      </View>
       {isSelected && <Icon name="checkmark-circle" color="brandText" />}
     </Touchable>
   );

@@ -20,7 +20,7 @@ export function TextLink({
     <Touchable
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={tw`-my-3 items-end justify-center py-3`}
+      style={tw`-my-3 max-w-full items-end justify-center py-3`}
     >
       <AppText variant="link" color="brandText">
         {label}

@@ -36,7 +36,7 @@ export function CalendarHeader({
     <ScreenHeader
       title={
         <View style={tw`items-start`}>
-          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           {!isCurrentMonth && <TextLink label={t('calendar.backToToday')} onPress={onShowToday} />}

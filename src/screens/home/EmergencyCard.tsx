@@ -9,6 +9,7 @@ import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { ProgressRing } from '../../components/primitives/ProgressRing';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useIsLargeText } from '../../components/primitives/useIsLargeText';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import { describeMonthsToGo } from '../../i18n/describeMonthsToGo';
@@ -18,6 +19,7 @@ import { useTheme } from '../../theme/theme';
 
 export function EmergencyCard({ fund }: { fund: EmergencyFundFigures | null }): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatPercent } = useNumberFormatter();
@@ -44,7 +46,7 @@ export function EmergencyCard({ fund }: { fund: EmergencyFundFigures | null }): 
     formatMoney(amountMinor, { omitZeroFraction: true }),
   );
   return (
-    <Card style={tw`flex-row items-center gap-3 py-3 pr-1`}>
+    <Card style={tw`gap-3 py-3 ${isLargeText ? 'items-start' : 'flex-row items-center pr-1'}`}>
       <Touchable
         aria-label={t('common.labelledValue', { label: title, value: percentText })}
         onPress={() => showBreakdown(fund.progress)}
@@ -57,7 +59,7 @@ export function EmergencyCard({ fund }: { fund: EmergencyFundFigures | null }): 
       </Touchable>
       <Touchable
         onPress={() => showBreakdown(fund.isFunded ? fund.held : fund.monthsToGo)}
-        style={tw`flex-1 justify-center`}
+        style={tw`justify-center ${isLargeText ? 'self-stretch' : 'flex-1'}`}
       >
         <AppText variant="row">{title}</AppText>
         <AppText variant="caption" color="foregroundMuted">
@@ -73,7 +75,7 @@ export function EmergencyCard({ fund }: { fund: EmergencyFundFigures | null }): 
       <Touchable
         aria-label={t('breakdown.links.emergency')}
         onPress={() => navigation.navigate('Reserve', { kind: 'emergency' })}
-        style={tw`items-center justify-center self-stretch`}
+        style={tw`items-center justify-center ${isLargeText ? 'absolute right-1 top-3 h-15' : 'self-stretch'}`}
       >
         <Icon name="chevron-forward" color="foregroundMuted" size={16} />
       </Touchable>

@@ -27,7 +27,10 @@ export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): React
   const isOpeningBalance = balance.terms.length === 1 && safeToSpend.result === balance.result;
   return (
     <View style={tw`flex-row flex-wrap gap-x-1`}>
-      <Touchable onPress={() => showBreakdown(balance)} style={tw`-my-3 justify-center py-3`}>
+      <Touchable
+        onPress={() => showBreakdown(balance)}
+        style={tw`-my-3 max-w-full justify-center py-3`}
+      >
         <AppText variant="detail" color="foregroundMuted">
           {isOpeningBalance
             ? t('home.openingBalance')
@@ -36,7 +39,10 @@ export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): React
         </AppText>
       </Touchable>
       {runway.result !== null && (
-        <Touchable onPress={() => showBreakdown(runway)} style={tw`-my-3 justify-center py-3`}>
+        <Touchable
+          onPress={() => showBreakdown(runway)}
+          style={tw`-my-3 max-w-full justify-center py-3`}
+        >
           <AppText variant="detail" color="foregroundMuted">
             <Trans
               i18nKey="home.lasts"

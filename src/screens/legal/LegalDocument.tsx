@@ -8,6 +8,7 @@ import { Card } from '../../components/primitives/Card';
 import { IconBadge } from '../../components/primitives/IconBadge';
 import { IconButton } from '../../components/primitives/IconButton';
 import { ListCard } from '../../components/primitives/ListCard';
+import { useIsLargeText } from '../../components/primitives/useIsLargeText';
 import { useTheme } from '../../theme/theme';
 import { LEGAL_ICONS, type LegalDocumentId } from './legalDocuments';
 
@@ -19,6 +20,7 @@ interface LegalDocumentProps {
 /** It needs no navigator, so sign-in can show it too. */
 export function LegalDocument({ document, onBack }: LegalDocumentProps): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const sections = Object.values(t(`legal.${document}.sections`, { returnObjects: true }));
   const backButton = <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />;
@@ -28,7 +30,7 @@ export function LegalDocument({ document, onBack }: LegalDocumentProps): ReactEl
       header={<ScreenHeader title={t(`legal.${document}.title`)} leading={backButton} />}
     >
       <Card style={tw`flex-row items-center gap-3`}>
-        <IconBadge name={LEGAL_ICONS[document]} color="brandText" size={48} />
+        {!isLargeText && <IconBadge name={LEGAL_ICONS[document]} color="brandText" size={48} />}
         <AppText variant="row" style={tw`flex-1`}>
           {t(`legal.${document}.summary`)}
         </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/primitives/AppText';
 import { ProgressRing } from '../../components/primitives/ProgressRing';
 import { Touchable } from '../../components/primitives/Touchable';
+import { useIsLargeText } from '../../components/primitives/useIsLargeText';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
 import { useShowBreakdown } from '../../hooks/overlays/useShowBreakdown';
 import { describeMonthsToGo } from '../../i18n/describeMonthsToGo';
@@ -16,6 +17,7 @@ const RING_SIZE = 84;
 /** The ring and the months to go. Each opens its breakdown. */
 export function EmergencyProgress({ fund }: { fund: EmergencyFundFigures }): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useNumberFormatter();
   const showBreakdown = useShowBreakdown();
@@ -29,7 +31,9 @@ export function EmergencyProgress({ fund }: { fund: EmergencyFundFigures }): Rea
   }
 
   return (
-    <View style={tw`mt-3 flex-row items-center gap-4 border-t border-outline pt-4`}>
+    <View
+      style={tw`mt-3 gap-4 border-t border-outline pt-4 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}
+    >
       <Touchable
         aria-label={t('common.labelledValue', {
           label: t('breakdown.figures.emergencyProgress.title'),
@@ -46,7 +50,7 @@ export function EmergencyProgress({ fund }: { fund: EmergencyFundFigures }): Rea
       </Touchable>
       <Touchable
         onPress={() => showBreakdown(isFunded ? progress : monthsToGo)}
-        style={tw`flex-1 justify-center gap-0.5`}
+        style={tw`justify-center gap-0.5 ${isLargeText ? 'self-stretch' : 'flex-1'}`}
       >
         <AppText variant="heading" color={isFunded ? 'emergency' : 'foreground'}>
           {describeMonthsToGo(fund, t)}

@@ -20,11 +20,6 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: [`<rootDir>/__tests__/${APP_TEST_DIRECTORIES}/**/*.test.{ts,tsx}`],
-      // The source that Metro loads; the CommonJS build loses its automatic worklets.
-      moduleNameMapper: {
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      },
       setupFiles: [
         '<rootDir>/__tests__/support/restrictIntlToHermes.ts',
         'react-native-gesture-handler/jestSetup',

@@ -8,6 +8,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./cancelClickAfterDrag.ts"></script>
     <script type="module" src="./phoneEntry.ts"></script>
   </body>
 </html>

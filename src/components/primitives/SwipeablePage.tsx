@@ -3,6 +3,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../../theme/theme';
+import { ACTIVATION_DISTANCE, FLICK_SECONDS } from './swipeThresholds';
 
 interface SwipeablePageProps {
   /** Receives 1 for a swipe to the left and -1 for a swipe to the right. */
@@ -10,11 +11,7 @@ interface SwipeablePageProps {
   children: ReactNode;
 }
 
-/** A drag that first moves this far vertically is left to the scroll view. */
-const ACTIVATION_DISTANCE = 14;
 const SWIPE_DISTANCE = 56;
-/** A short flick counts as the distance that it would cover in this time. */
-const FLICK_SECONDS = 0.1;
 const FADE_DISTANCE = 320;
 
 export function SwipeablePage({ onSwipe, children }: SwipeablePageProps): ReactElement {

@@ -1,76 +1,70 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTheme } from '../../theme/theme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MOTION_DURATION_MS, useTheme } from '../../theme/theme';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Touchable } from './Touchable';
-
-interface SwipeAction {
-  label: string;
-  icon: IconName;
-  isDestructive?: boolean;
-  onPress: () => void;
-}
+import { getActionsWidth, SwipeActions, type SwipeAction } from './SwipeActions';
+import { ACTIVATION_DISTANCE, FLICK_SECONDS } from './swipeThresholds';
 
 interface SwipeableRowProps extends ListRowProps {
   actions: readonly SwipeAction[];
 }
 
-const ACTION_WIDTH = 76;
-const MAX_ACTION_SCALE = 1.5;
-
-/** A row whose actions appear on a left swipe. Screen readers get them as accessibility actions. */
-export function SwipeableRow({ actions, ...rowProps }: SwipeableRowProps): ReactElement {
+/**
+ * A row whose actions appear on a left swipe. Screen readers get them as accessibility actions.
+ * Gesture Handler's `ReanimatedSwipeable` mounts six animated views a row, which makes lists slow.
+ */
+export function SwipeableRow({ actions, onPress, ...rowProps }: SwipeableRowProps): ReactElement {
   const { tw } = useTheme();
   const { fontScale } = useWindowDimensions();
-  // Few rows are ever swiped, so the buttons mount on the first drag. The swipeable measures their
-  // container before that, which is why its width is explicit.
-  const [hasBeenDragged, setHasBeenDragged] = useState(false);
-  const actionsWidth = actions.length * ACTION_WIDTH * Math.min(fontScale, MAX_ACTION_SCALE);
+  const [isOpen, setIsOpen] = useState(false);
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const actionsWidth = getActionsWidth(actions, fontScale);
 
-  function renderActions(swipeable: SwipeableMethods): ReactElement {
-    // The margin keeps the actions from showing around a closed row at a fractional pixel density.
-    return (
-      <View aria-hidden style={[tw`m-px flex-row`, { width: actionsWidth }]}>
-        {hasBeenDragged &&
-          actions.map(action => (
-            <Touchable
-              key={action.label}
-              tabIndex={-1}
-              onPress={() => {
-                swipeable.close();
-                action.onPress();
-              }}
-              style={tw`flex-1 items-center justify-center gap-0.5 px-2 ${action.isDestructive ? 'bg-destructive' : 'bg-brand'}`}
-            >
-              <Icon name={action.icon} color="onBrand" />
-              <AppText variant="tab" color="onBrand" maxFontSizeMultiplier={MAX_ACTION_SCALE}>
-                {action.label}
-              </AppText>
-            </Touchable>
-          ))}
-      </View>
+  function closeRow(): void {
+    'worklet';
+    offset.set(
+      withTiming(0, { duration: MOTION_DURATION_MS }, isFinished => {
+        if (isFinished) scheduleOnRN(setIsOpen, false);
+      }),
     );
   }
 
+  const swipe = Gesture.Pan()
+    .withTestId(`rowSwipe ${rowProps.title}`)
+    // A closed row leaves a drag to the right to the system's back gesture.
+    .activeOffsetX(isOpen ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsOpen, true))
+    .onChange(({ changeX }) => offset.set(clamp(offset.get() + changeX, -actionsWidth, 0)))
+    .onEnd(({ velocityX }) => {
+      if (offset.get() + velocityX * FLICK_SECONDS > -actionsWidth / 2) closeRow();
+      else offset.set(withTiming(-actionsWidth, { duration: MOTION_DURATION_MS }));
+    });
+
   return (
-    <ReanimatedSwipeable
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
-      childrenContainerStyle={tw`bg-cardBackground`}
-      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
-    >
-      <ListRow
-        {...rowProps}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={event =>
-          actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()
-        }
-      />
-    </ReanimatedSwipeable>
+    <View>
+      {isOpen && <SwipeActions actions={actions} onSelect={closeRow} />}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[tw`bg-cardBackground`, slideStyle]}>
+          <ListRow
+            {...rowProps}
+            onPress={onPress && (isOpen ? closeRow : onPress)}
+            accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={event =>
+              actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()
+            }
+          />
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

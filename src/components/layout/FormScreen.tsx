@@ -1,35 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { Button } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
+import { SaveButtons, type SaveAction } from './SaveButtons';
 import { ScrollScreen } from './ScrollScreen';
 import { StackHeader } from './StackHeader';
 
 interface FormScreenProps {
   title: ReactNode;
   saveLabel: string;
-  isSaving: boolean;
   /** Undefined hides the footer. */
-  onSave: (() => void) | undefined;
+  onSave: SaveAction['onSave'] | undefined;
   /** Shows the delete button. */
   onDelete?: () => void;
   /** Another way to save, shown below the main button. */
-  secondaryAction?: { label: string; onPress: () => void };
+  secondaryAction?: SaveAction;
   children: ReactNode;
-}
-
-/** Validation focuses the first invalid field, which scrolls into view only if it was not focused. */
-function submitForm(onSubmit: () => void): void {
-  Keyboard.dismiss();
-  onSubmit();
 }
 
 /** The frame of a form that edits one record: close, delete and a pinned Save. */
 export function FormScreen({
   title,
   saveLabel,
-  isSaving,
   onSave,
   onDelete,
   secondaryAction,
@@ -45,17 +36,7 @@ export function FormScreen({
     />
   );
   const footer = onSave && (
-    <>
-      <Button label={saveLabel} isDisabled={isSaving} onPress={() => submitForm(onSave)} />
-      {secondaryAction && (
-        <Button
-          variant="text"
-          label={secondaryAction.label}
-          isDisabled={isSaving}
-          onPress={() => submitForm(secondaryAction.onPress)}
-        />
-      )}
-    </>
+    <SaveButtons primaryAction={{ label: saveLabel, onSave }} secondaryAction={secondaryAction} />
   );
   return (
     <ScrollScreen

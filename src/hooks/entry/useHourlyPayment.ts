@@ -28,7 +28,7 @@ export function useHourlyPayment({
   control,
   getValues,
   setValue,
-  formState,
+  getFieldState,
 }: EntryForm): HourlyPayment {
   const { t } = useTranslation();
   const { store } = useAccount();
@@ -37,7 +37,10 @@ export function useHourlyPayment({
     control,
     name: ['type', 'hours', 'streamId'],
   });
-  const setOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  /** A field that shows an error is validated again, so that a correction clears it. */
+  const changeValue: EntryForm['setValue'] = (name, value) =>
+    setValue(name, value, { shouldDirty: true, shouldValidate: getFieldState(name).invalid });
 
   function getHourlyRate(id: string | null): number | null {
     return findStream(store.getLedger(), id)?.hourlyRateMinor ?? null;
@@ -65,22 +68,20 @@ export function useHourlyPayment({
     hasHoursField: type === 'payment' && (hours !== '' || getHourlyRate(streamId) !== null),
     product,
     changeHours(text) {
-      setValue('hours', text, setOptions);
+      changeValue('hours', text);
       const nextProduct = calculateProduct(text, streamId);
       // Typing "30" passes through "3", whose amount must not stay behind.
-      if (nextProduct || isAmountCalculated())
-        setValue('amount', nextProduct?.amountText ?? '', setOptions);
+      if (nextProduct || isAmountCalculated()) changeValue('amount', nextProduct?.amountText ?? '');
     },
     changeStream(id) {
-      setValue('streamId', id, setOptions);
+      changeValue('streamId', id);
       const nextProduct = calculateProduct(getValues('hours'), id);
-      if (nextProduct && isAmountCalculated())
-        setValue('amount', nextProduct.amountText, setOptions);
-      if (getHourlyRate(id) === null) setValue('hours', '', setOptions);
+      if (nextProduct && isAmountCalculated()) changeValue('amount', nextProduct.amountText);
+      if (getHourlyRate(id) === null) changeValue('hours', '');
     },
     changeType(nextType) {
-      setValue('type', nextType, setOptions);
-      if (nextType === 'expense') setValue('hours', '', setOptions);
+      changeValue('type', nextType);
+      if (nextType === 'expense') changeValue('hours', '');
     },
   };
 }

@@ -17,7 +17,7 @@ import { useDialogs } from '../overlays/useDialogs';
 interface EmergencySettingsEditor {
   form: EmergencyForm;
   hasGoal: boolean;
-  saveGoal(): void;
+  saveGoal(): Promise<void>;
   removeGoal(): void;
 }
 

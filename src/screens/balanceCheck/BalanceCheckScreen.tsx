@@ -14,7 +14,6 @@ export function BalanceCheckScreen(): ReactElement {
     <FormScreen
       title={t('reserves.balanceCheck.title')}
       saveLabel={t('reserves.balanceCheck.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
     >
       <AppText color="foregroundSecondary">{t('reserves.balanceCheck.intro')}</AppText>

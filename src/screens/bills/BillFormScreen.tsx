@@ -32,7 +32,6 @@ export function BillFormScreen({ route }: StackScreenProps<'BillForm'>): ReactEl
     <FormScreen
       title={t(`bills.form.${stored ? 'editTitle' : 'newTitle'}`)}
       saveLabel={t('bills.form.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
       onDelete={stored && deleteAndClose}
     >

@@ -26,7 +26,6 @@ export function BillPaymentEditor({ occurrence }: { occurrence: BillOccurrence }
     <FormScreen
       title={t('bills.payment.title')}
       saveLabel={t('bills.payment.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={method === 'log' ? payAndClose : undefined}
     >
       <ListCard>

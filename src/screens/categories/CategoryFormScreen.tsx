@@ -29,7 +29,6 @@ export function CategoryFormScreen({ route }: StackScreenProps<'CategoryForm'>):
     <FormScreen
       title={t(stored ? 'categories.edit' : 'categories.add')}
       saveLabel={t('categories.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
       onDelete={stored && deleteAndClose}
     >

@@ -26,7 +26,6 @@ export function ExpectedPaymentFormScreen({
     <FormScreen
       title={t('expectedPayments.form.title')}
       saveLabel={t('expectedPayments.form.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
       onDelete={isNew ? undefined : deleteAndClose}
     >

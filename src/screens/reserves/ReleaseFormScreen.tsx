@@ -40,7 +40,6 @@ export function ReleaseFormScreen({ route }: StackScreenProps<'ReleaseForm'>): R
     <FormScreen
       title={t(stored ? `reserves.release.titles.${kind}` : `reserves.${kind}.release`)}
       saveLabel={t('common.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
       onDelete={stored && deleteAndClose}
     >

@@ -23,7 +23,6 @@ export function TransferFormScreen({ route }: StackScreenProps<'TransferForm'>):
     <FormScreen
       title={t('reserves.transfer.title')}
       saveLabel={t(`reserves.transfer.save.${direction}`)}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
     >
       <SegmentedControl

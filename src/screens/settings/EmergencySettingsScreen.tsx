@@ -16,7 +16,6 @@ export function EmergencySettingsScreen(): ReactElement {
     <FormScreen
       title={t('settings.emergency.title')}
       saveLabel={t('common.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveGoal}
     >
       <AppText color="foregroundSecondary">{t('settings.emergency.intro')}</AppText>

@@ -28,7 +28,6 @@ export function OpeningBalanceScreen({
     <FormScreen
       title={t('moneyFields.openingBalance')}
       saveLabel={t('common.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveBalance}
     >
       <AppText color="foregroundSecondary">

@@ -24,12 +24,7 @@ export function TaxSettingsScreen({ navigation }: StackScreenProps<'TaxSettings'
   const hasStreamRate = countStreamTaxRates({ streams }) > 0;
 
   return (
-    <FormScreen
-      title={t('moneyFields.taxRate')}
-      saveLabel={t('common.save')}
-      isSaving={form.formState.isSubmitting}
-      onSave={saveRate}
-    >
+    <FormScreen title={t('moneyFields.taxRate')} saveLabel={t('common.save')} onSave={saveRate}>
       <AppText color="foregroundSecondary">{t('settings.tax.intro')}</AppText>
       {smartTax.state === 'active' && (
         <Notice

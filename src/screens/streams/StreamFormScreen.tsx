@@ -26,7 +26,6 @@ export function StreamFormScreen({ route }: StackScreenProps<'StreamForm'>): Rea
     <FormScreen
       title={t(`streams.form.${isNew ? 'newTitle' : 'editTitle'}`)}
       saveLabel={t('streams.form.save')}
-      isSaving={form.formState.isSubmitting}
       onSave={saveAndClose}
     >
       <TextField

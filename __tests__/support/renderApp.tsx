@@ -10,6 +10,8 @@ export const EMAIL = 'you@example.com';
 /** Runs pending promises and short timers, such as a sync with the memory server. */
 export async function flushAsyncWork(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // `act` holds background renders until it ends, so a screen's first requests start only now.
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** A device and backend in memory. The clock is Jest's, which starts at `now` in local time. */

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DeferredContent } from '../components/layout/DeferredContent';
 import { BalanceCheckScreen } from '../screens/balanceCheck/BalanceCheckScreen';
 import { BillFormScreen } from '../screens/bills/BillFormScreen';
 import { BillPaymentScreen } from '../screens/bills/BillPaymentScreen';
@@ -56,6 +57,10 @@ export function RootNavigator(): ReactElement {
             freezeOnBlur: true,
             animation: isMotionReduced ? 'none' : 'default',
           }}
+          // A pushed screen starts its animation at once, and its content renders meanwhile.
+          screenLayout={({ route, children }) =>
+            route.name === 'Tabs' ? children : <DeferredContent>{children}</DeferredContent>
+          }
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="TaxSummary" component={TaxSummaryScreen} />

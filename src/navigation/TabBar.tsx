@@ -2,65 +2,43 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
+import { memo, useCallback, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../components/primitives/AppText';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/primitives/Icon';
 import { Touchable } from '../components/primitives/Touchable';
 import { useIsKeyboardVisible } from '../hooks/app/useIsKeyboardVisible';
 import { useTheme } from '../theme/theme';
 import type { TabRoutes } from './routes';
 import { TabBarScrim } from './TabBarScrim';
+import { TabButton } from './TabButton';
 
-const TAB_ICONS = {
-  Home: 'home',
-  Calendar: 'calendar',
-  Runway: 'stats-chart',
-  Activity: 'swap-vertical',
-} as const;
 const MIN_BOTTOM_MARGIN = 12;
 
 /** The floating pill: two tabs on each side of the button that adds an entry. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export const TabBar = memo(function TabBar({
+  state,
+  navigation,
+}: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement | null {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const selectTab = useCallback(
+    (name: keyof TabRoutes) => navigation.navigate(name, undefined, { merge: true }),
+    [navigation],
+  );
   if (useIsKeyboardVisible()) return null;
 
-  const tabs = state.routes.map((route, index) => {
-    const name = route.name as keyof TabRoutes;
-    const isSelected = index === state.index;
-    const color = isSelected ? 'brandText' : 'foregroundMuted';
-
-    function selectTab(): void {
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (!isSelected) navigation.navigate(name, route.params);
-    }
-
-    return (
-      <Touchable
-        key={route.key}
-        role="tab"
-        aria-label={t(`app.tabs.${name}`)}
-        aria-selected={isSelected}
-        onPress={selectTab}
-        style={tw`flex-1 items-center justify-center gap-0.5`}
-      >
-        <View
-          style={tw.style(
-            'h-7 w-12 items-center justify-center rounded-full',
-            isSelected && 'bg-brand/20',
-          )}
-        >
-          <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
-        </View>
-        <AppText variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>
-          {t(`app.tabs.${name}`)}
-        </AppText>
-      </Touchable>
-    );
-  });
+  const tabs = state.routes.map((route, index) => (
+    <TabButton
+      key={route.key}
+      name={route.name as keyof TabRoutes}
+      isSelected={index === state.index}
+      onSelect={selectTab}
+    />
+  ));
 
   return (
     <View
@@ -98,4 +76,4 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
@@ -82,6 +82,18 @@ test('a swipe changes the month, and a link returns to today', async () => {
   await pressControl('Back to today');
 
   expectMonth('March 2026');
+});
+
+test('two taps on the arrow before the grid has rendered move two months', async () => {
+  await openCalendar();
+  const arrow = screen.getByRole('button', { name: 'Next month' });
+
+  act(() => {
+    fireEvent.press(arrow);
+    fireEvent.press(arrow);
+  });
+
+  expectMonth('May 2026');
 });
 
 test('a partly locked month shows the prompt and hides only the days over 90 days old', async () => {

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, useTheme } from '../../theme/theme';
+import { DeferredContent } from '../layout/DeferredContent';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -52,34 +53,43 @@ export function Sheet({ title, onDismiss, onBack, children }: SheetProps): React
       onDismiss={onDismiss}
       onBack={onBack ?? (() => sheetRef.current?.close())}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        animationConfigs={animationConfigs}
-        maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
-        backdropComponent={Backdrop}
-        backgroundComponent={null}
-        handleComponent={null}
-        style={tw`overflow-hidden rounded-t-sheet bg-controlBackground`}
-        onClose={onDismiss}
-      >
-        <BottomSheetScrollView
-          contentContainerStyle={[tw`gap-2 px-5 pt-2.5`, { paddingBottom: insets.bottom + 20 }]}
+      <DeferredContent>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={animationConfigs}
+          maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          style={tw`overflow-hidden rounded-t-sheet bg-controlBackground`}
+          onClose={onDismiss}
         >
-          <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />
-          <View style={tw`flex-row items-center gap-3`}>
-            {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} style={tw`flex-1`}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-          </View>
-          {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView
+            contentContainerStyle={[tw`gap-2 px-5 pt-2.5`, { paddingBottom: insets.bottom + 20 }]}
+          >
+            <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />
+            <View style={tw`flex-row items-center gap-3`}>
+              {onBack && (
+                <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+              )}
+              <AppText
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={1.4}
+                style={tw`flex-1`}
+              >
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </DeferredContent>
     </Overlay>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Ledger } from '../../modules/ledger/types';
 import type { AuthUser } from '../../platform/interfaces/auth';
@@ -16,6 +16,8 @@ export interface Account {
 
 export const AccountContext = createContext<Account | null>(null);
 
+export const TabLedgerContext = createContext<Ledger | null>(null);
+
 export function useAccount(): Account {
   return useRequiredContext(AccountContext, 'AccountContext');
 }
@@ -25,6 +27,8 @@ export function useAccountState<Value>(selector: (state: AccountState) => Value)
   return useStore(useAccount().store.state, selector);
 }
 
+/** Inside a tab, the result can trail the store by a few frames. `useCommit` writes from the latest. */
 export function useLedger(): Ledger {
-  return useAccountState(state => state.ledger);
+  const tabLedger = useContext(TabLedgerContext);
+  return useAccountState(state => tabLedger ?? state.ledger);
 }

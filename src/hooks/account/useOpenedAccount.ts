@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { AuthUser } from '../../platform/interfaces/auth';
 import { openAccountStore } from '../../store/account/openAccountStore';
 import type { AccountStore } from '../../store/account/types';
@@ -30,7 +30,8 @@ export function useOpenedAccount(user: AuthUser): OpenedAccount {
           remote: services.createRemoteStore(user.uid),
           billing: services.createBilling(user.uid),
         };
-        setOpened({ status: 'open', account });
+        // The launch screen stays while the first screen renders in the background.
+        startTransition(() => setOpened({ status: 'open', account }));
       } catch (error) {
         setOpened({ status: 'failed', error, retry: openAccount });
       }

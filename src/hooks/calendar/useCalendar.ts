@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import {
   buildCalendarMonth,
   findDefaultDay,
@@ -44,7 +44,13 @@ export function useCalendar(): Calendar {
     days,
     selectedDay,
     selectDate: useCallback(date => setSelection({ month: getMonth(date), date }), []),
-    moveMonth: monthCount => setSelection({ month: addMonths(month, monthCount) }),
-    showToday: () => setSelection({}),
+    // Another month changes every cell, so it renders in the background.
+    moveMonth: monthCount =>
+      startTransition(() =>
+        setSelection(previous => ({
+          month: addMonths(previous.month ?? getMonth(today), monthCount),
+        })),
+      ),
+    showToday: () => startTransition(() => setSelection({})),
   };
 }

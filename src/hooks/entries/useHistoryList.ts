@@ -33,13 +33,17 @@ export function useHistoryList(requestedCriteria: SearchCriteria | null): Histor
     [source, startDate, minItemCount],
   );
 
-  return {
-    ...page,
-    criteria,
-    result,
-    hasHiddenRecords: !page.hasMore && hasRecordsBefore(ledger, historyStartDate),
-    loadMore() {
-      if (page.hasMore) setPaging({ criteria, minItemCount: page.items.length + PAGE_ITEM_COUNT });
-    },
-  };
+  return useMemo(
+    () => ({
+      ...page,
+      criteria,
+      result,
+      hasHiddenRecords: !page.hasMore && hasRecordsBefore(ledger, historyStartDate),
+      loadMore() {
+        if (page.hasMore)
+          setPaging({ criteria, minItemCount: page.items.length + PAGE_ITEM_COUNT });
+      },
+    }),
+    [page, criteria, result, ledger, historyStartDate],
+  );
 }

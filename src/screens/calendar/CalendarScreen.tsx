@@ -1,20 +1,33 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryLock } from '../../components/domain/HistoryLock';
 import { PremiumNotice } from '../../components/domain/PremiumNotice';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
+import { Skeleton } from '../../components/primitives/Skeleton';
 import { SwipeablePage } from '../../components/primitives/SwipeablePage';
 import { usePlanLimits } from '../../hooks/account/usePlan';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
+import { useTrailingValue } from '../../hooks/app/useTrailingValue';
 import { useCalendar } from '../../hooks/calendar/useCalendar';
+import type { CalendarDay } from '../../modules/calendar/calendarMonth';
 import type { TabRoutes } from '../../navigation/routes';
 import { CalendarHeader } from './CalendarHeader';
 import { DayDetails } from './DayDetails';
 import { Legend } from './Legend';
 import { MonthCard } from './MonthCard';
 import { MonthGrid } from './MonthGrid';
+
+/** With five weeks, in points. */
+const MONTH_CARD_HEIGHT = 302;
+
+/** The grid responds first, and the day's rows follow in a background render. */
+function TrailingDayDetails({ day }: { day: CalendarDay }): ReactElement | null {
+  const trailingDay = useTrailingValue<CalendarDay | null>(day, null);
+  return trailingDay && <DayDetails day={trailingDay} />;
+}
 
 export function CalendarScreen({
   route,
@@ -26,8 +39,6 @@ export function CalendarScreen({
   const { month, days, selectedDay, selectDate, moveMonth, showToday } = useCalendar();
   const access = limits.getMonthAccess(month);
   const visibleDay = selectedDay?.isHidden ? undefined : selectedDay;
-  // The grid responds first, and the day's rows follow in a background render.
-  const detailedDay = useDeferredValue(visibleDay ?? null, null);
 
   const requestedDate = route.params?.date;
   useEffect(() => {
@@ -42,24 +53,26 @@ export function CalendarScreen({
       header={<CalendarHeader month={month} onMoveMonth={moveMonth} onShowToday={showToday} />}
       refreshControl={<SyncRefreshControl />}
     >
-      <MonthCard>
-        <SwipeablePage onSwipe={moveMonth}>
-          <MonthGrid
-            month={month}
-            days={days}
-            selectedDate={selectedDay?.date}
-            onSelect={selectDate}
+      <DeferredContent fallback={<Skeleton height={MONTH_CARD_HEIGHT} isPulsing={false} />}>
+        <MonthCard>
+          <SwipeablePage onSwipe={moveMonth}>
+            <MonthGrid
+              month={month}
+              days={days}
+              selectedDate={selectedDay?.date}
+              onSelect={selectDate}
+            />
+          </SwipeablePage>
+          {access !== 'locked' && <Legend days={days} />}
+        </MonthCard>
+        {access === 'partlyLocked' && visibleDay && (
+          <PremiumNotice
+            reason="history"
+            message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
           />
-        </SwipeablePage>
-        {access !== 'locked' && <Legend days={days} />}
-      </MonthCard>
-      {access === 'partlyLocked' && visibleDay && (
-        <PremiumNotice
-          reason="history"
-          message={t('calendar.partlyLocked', { date: formatDate(limits.historyStartDate) })}
-        />
-      )}
-      {visibleDay ? detailedDay && <DayDetails day={detailedDay} /> : <HistoryLock />}
+        )}
+        {visibleDay ? <TrailingDayDetails day={visibleDay} /> : <HistoryLock />}
+      </DeferredContent>
     </ScrollScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
@@ -47,10 +47,10 @@ export function EntriesSegment({ streamId }: { streamId?: string }): ReactElemen
     setIsSheetOpen(false);
   }
 
-  function clearSearch(): void {
+  const clearSearch = useCallback(() => {
     setText('');
     setChosenFilter(NO_FILTER);
-  }
+  }, []);
 
   return (
     <View style={tw`flex-1`}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { useBottomPadding } from '../../components/layout/useBottomPadding';
@@ -14,10 +14,12 @@ interface HistoryListViewProps {
   onClearSearch: () => void;
 }
 
-/** In screen heights. The default of 21 would keep about 200 swipeable rows mounted. */
+/** In screen heights. The default of 21 would keep about 200 rows mounted. */
 const WINDOW_SIZE = 5;
 /** Rows mounted in one task while scrolling. The default of 10 takes several frames. */
-const BATCH_ROW_COUNT = 4;
+const BATCH_ROW_COUNT = 3;
+/** One frame. With the default of 50, such small batches would fall behind a fling. */
+const BATCH_INTERVAL_MS = 16;
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   if (item.type !== 'day') return <HistoryRow item={item} />;
@@ -25,7 +27,10 @@ function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   return <DayHeading date={date} incomeMinor={incomeMinor} outflowMinor={outflowMinor} />;
 }
 
-export function HistoryListView({ list, onClearSearch }: HistoryListViewProps): ReactElement {
+export const HistoryListView = memo(function HistoryListView({
+  list,
+  onClearSearch,
+}: HistoryListViewProps): ReactElement {
   const { tw } = useTheme();
   const bottomPadding = useBottomPadding();
 
@@ -37,6 +42,7 @@ export function HistoryListView({ list, onClearSearch }: HistoryListViewProps): 
       renderItem={renderItem}
       windowSize={WINDOW_SIZE}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
+      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
@@ -47,4 +53,4 @@ export function HistoryListView({ list, onClearSearch }: HistoryListViewProps): 
       ListFooterComponent={<HistoryFooter list={list} onClearSearch={onClearSearch} />}
     />
   );
-}
+});

@@ -33,32 +33,34 @@ export function RunwayScreen(): ReactElement {
       refreshControl={<SyncRefreshControl />}
     >
       <RunwayCard figures={figures} />
-      {hasEntries ? (
-        <CashFlowCard />
-      ) : (
-        <EmptyState
-          icon="bar-chart-outline"
-          title={t('runway.empty.title')}
-          message={t('runway.empty.message')}
-        >
-          <Button
-            label={t('runway.empty.action')}
-            onPress={() => navigation.navigate('EntryForm', { type: 'expense' })}
-          />
-        </EmptyState>
-      )}
       <DeferredContent>
-        <ForecastCard safeToSpend={safeToSpend} />
-        {canUseFeature('projections') && <ProjectionCards />}
-        {canUseFeature('sustainableSalary') && <SalaryCard safeToSpend={safeToSpend} />}
-        {canUseFeature('trends') && hasEntries && <TrendCards />}
-        {canUseFeature('taxSummary') && (
-          <ListCard>
-            <TaxSummaryRow />
-          </ListCard>
+        {hasEntries ? (
+          <CashFlowCard />
+        ) : (
+          <EmptyState
+            icon="bar-chart-outline"
+            title={t('runway.empty.title')}
+            message={t('runway.empty.message')}
+          >
+            <Button
+              label={t('runway.empty.action')}
+              onPress={() => navigation.navigate('EntryForm', { type: 'expense' })}
+            />
+          </EmptyState>
         )}
-        <LockedFeatures />
-        <Disclaimer />
+        <DeferredContent>
+          <ForecastCard safeToSpend={safeToSpend} />
+          {canUseFeature('projections') && <ProjectionCards />}
+          {canUseFeature('sustainableSalary') && <SalaryCard safeToSpend={safeToSpend} />}
+          {canUseFeature('trends') && hasEntries && <TrendCards />}
+          {canUseFeature('taxSummary') && (
+            <ListCard>
+              <TaxSummaryRow />
+            </ListCard>
+          )}
+          <LockedFeatures />
+          <Disclaimer />
+        </DeferredContent>
       </DeferredContent>
     </ScrollScreen>
   );

@@ -21,6 +21,9 @@ export function createFakeBilling({ uid, verifyReceipt, controller }: FakeBillin
   async function verifyPurchase(): Promise<boolean> {
     const purchase = controller.readPurchase();
     if (!purchase || purchase.status === 'pending') return false;
+    if (controller.verificationFailureReason) {
+      throw new BillingError(controller.verificationFailureReason);
+    }
     const { isActive } = await verifyReceipt({ store: 'appStore', token: purchase.token });
     controller.writePurchase({ ...purchase, status: 'verified' });
     return isActive;

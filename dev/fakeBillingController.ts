@@ -1,3 +1,4 @@
+import type { BillingErrorReason } from '../src/platform/interfaces/billing';
 import type { KeyValueStorage } from '../src/platform/interfaces/storage';
 
 const PURCHASE_KEY = 'fakeBilling.purchase';
@@ -16,6 +17,8 @@ export class FakeBillingController {
   mode: FakeBillingMode = 'succeed';
   /** Latency added to `getProduct`, `purchase` and `restore`. */
   delayMs = 0;
+  /** While it is set, every receipt verification fails with it. */
+  verificationFailureReason: BillingErrorReason | null = null;
   private readonly listeners = new Set<() => Promise<void>>();
 
   constructor(private readonly storage: KeyValueStorage) {}

@@ -15,6 +15,7 @@ import type { SceneSequence, Step } from '../types';
 
 const requestCode = tapControl('signIn.requestCode');
 const continueOnboarding = tapControl('common.continue');
+const toggleOverdrawn = tapControl('moneyFields.overdrawn', 'switch');
 
 const typeSentCode: Step = async context => {
   const code = await context.page.evaluate(() => window.sandbox.auth.sentCode);
@@ -37,9 +38,25 @@ const newUser: SceneSequence = {
       fillField('signIn.code', '000000'),
       waitForText('signIn.errors.wrongCode'),
     ],
-    'onboarding-currency': [typeSentCode, waitForText('onboarding.currency.intro')],
+    'sign-in-code-expired': [
+      changeSandbox(({ auth }) => (auth.failureReason = 'expiredCode')),
+      tapControl('signIn.submit'),
+      waitForText('signIn.errors.expiredCode'),
+    ],
+    'onboarding-currency': [
+      changeSandbox(({ auth }) => (auth.failureReason = null)),
+      typeSentCode,
+      waitForText('onboarding.currency.intro'),
+    ],
     'onboarding-currency-no-match': [fillField('moneyFields.searchCurrencies', 'zzz')],
-    'onboarding-balance': [continueOnboarding, fillField('moneyFields.openingBalance', '1000')],
+    'onboarding-balance-error': [
+      continueOnboarding,
+      fillField('moneyFields.openingBalance', '12,5,0'),
+      continueOnboarding,
+      waitForText('validation.amount.invalidGrouping'),
+    ],
+    'onboarding-overdrawn': [fillField('moneyFields.openingBalance', '1000'), toggleOverdrawn],
+    'onboarding-balance': [toggleOverdrawn],
     'onboarding-tax': [continueOnboarding, selectOption(/^20/)],
     'onboarding-emergency': [continueOnboarding, fillField('moneyFields.emergencyGoal', '3000')],
     'home-empty': [tapControl('onboarding.finish'), waitForText('home.empty.title')],
@@ -56,10 +73,59 @@ const newUser: SceneSequence = {
 const signOut = changeSandbox(({ auth }) => auth.signOut());
 const signIn = changeSandbox(({ auth }) => auth.signInAs('you@example.com'));
 
+/** A rebuild yields to the UI through a zero-delay timer, so it stays at its first progress value. */
+const dropZeroDelayTimers: Step = ({ page }) =>
+  page.evaluate(() => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (handler: () => void, delayMs?: number) =>
+        delayMs === 0 ? 0 : setTimeout(handler, delayMs),
+    });
+  });
+
 const launch: SceneSequence = {
   name: 'launch',
-  accounts: ['empty'],
+  accounts: ['entries5000'],
   scenes: {
+    'sign-in-sending': [
+      signOut,
+      changeSandbox(({ auth }) => (auth.requestCode = () => new Promise(() => {}))),
+      fillField('signIn.email', 'you@example.com'),
+      requestCode,
+    ],
+    'restore-offline': [
+      changeSandbox(({ accountStorages }) => accountStorages.clear()),
+      goOffline,
+      signIn,
+      waitForText('app.restore.offline'),
+    ],
+    'restore-rejected': [
+      changeSandbox(({ server }, uid) => server.setSessionExpired(uid, true)),
+      goOnline,
+      waitForText('app.restore.rejected'),
+    ],
+    restoring: [
+      signOut,
+      changeSandbox(({ services, server }, uid) => {
+        server.setSessionExpired(uid, false);
+        const remote = server.createRemoteStore(uid);
+        let remainingPageCount = 20;
+        services.createRemoteStore = () => ({
+          ...remote,
+          readPage: query =>
+            remainingPageCount-- > 0 ? remote.readPage(query) : new Promise(() => {}),
+        });
+      }),
+      signIn,
+      waitForText('app.restore.progress'),
+    ],
+    rebuilding: [
+      signOut,
+      changeSandbox(({ accountStorages }, uid) => accountStorages.get(uid)?.remove('index/months')),
+      dropZeroDelayTimers,
+      signIn,
+      waitForText('app.rebuild.title'),
+    ],
     'newer-format': [
       signOut,
       changeSandbox(({ accountStorages }, uid) =>
@@ -67,25 +133,6 @@ const launch: SceneSequence = {
       ),
       signIn,
       waitForText('app.newerFormat.title'),
-    ],
-    'restore-offline': [
-      signOut,
-      changeSandbox(({ accountStorages }) => accountStorages.clear()),
-      goOffline,
-      signIn,
-      waitForText('app.restore.failedTitle'),
-    ],
-    restoring: [
-      signOut,
-      goOnline,
-      changeSandbox(({ services, server }) => {
-        services.createRemoteStore = uid => ({
-          ...server.createRemoteStore(uid),
-          readPage: () => new Promise(() => {}),
-        });
-      }),
-      signIn,
-      waitForText('app.restore.title'),
     ],
     'open-failure': [
       signOut,
@@ -101,6 +148,10 @@ const launch: SceneSequence = {
         services.storage.openAccountStorage = () => new Promise(() => {});
       }),
       signIn,
+    ],
+    'launch-failure': [
+      ({ page }) => page.evaluate(() => window.simulateLaunchFailure('Keychain is locked')),
+      waitForText('app.launchFailure.title'),
     ],
   },
 };

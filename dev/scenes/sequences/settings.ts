@@ -5,11 +5,14 @@ import {
   discardForm,
   fillField,
   goBack,
+  goOffline,
+  goOnline,
   openSettings,
   selectOption,
   tapControl,
   waitForText,
 } from '../steps';
+import { deleteOnAnotherDevice } from '../deleteOnAnotherDevice';
 import type { SceneSequence } from '../types';
 
 const money: SceneSequence = {
@@ -20,9 +23,20 @@ const money: SceneSequence = {
     'opening-balance': [tapControl('moneyFields.openingBalance')],
     'emergency-settings': [closeScreen, tapControl('settings.emergency.title')],
     'remove-goal-dialog': [tapControl('settings.emergency.remove')],
-    categories: [cancelDialog, closeScreen, tapControl('settings.categories.title')],
+    'lower-goal-dialog': [
+      cancelDialog,
+      fillField('moneyFields.emergencyGoal', '1'),
+      tapControl('common.save'),
+    ],
+    categories: [cancelDialog, ...discardForm, tapControl('settings.categories.title')],
     'category-form': [tapControl('entry.defaultCategories.groceries')],
-    'delete-account': [closeScreen, goBack, tapControl('settings.deleteAccount.title')],
+    'delete-category-dialog': [tapControl('common.delete')],
+    'delete-account': [
+      cancelDialog,
+      closeScreen,
+      goBack,
+      tapControl('settings.deleteAccount.title'),
+    ],
     'delete-account-dialog': [tapControl('settings.deleteAccount.submit')],
     'delete-account-error': [
       changeSandbox(({ auth }) => (auth.failureReason = 'unavailable')),
@@ -46,6 +60,11 @@ const preferences: SceneSequence = {
       tapControl('settings.currency.confirm'),
       tapControl('settings.smartTax.title'),
     ],
+    'smart-tax-not-downloaded': [
+      goOffline,
+      tapControl('settings.smartTax.toggle', 'switch'),
+      waitForText('settings.smartTax.explanation.notDownloaded'),
+    ],
     'smart-tax-active': [
       changeSandbox(({ server }) =>
         server.setSmartTaxTable({
@@ -53,7 +72,7 @@ const preferences: SceneSequence = {
           rates: [{ rateBps: 1_000, effectiveFrom: '2025-04-01' }],
         }),
       ),
-      tapControl('settings.smartTax.toggle', 'switch'),
+      goOnline,
       waitForText('settings.smartTax.explanation.active'),
     ],
     'tax-settings': [goBack, tapControl('moneyFields.taxRate')],
@@ -66,4 +85,72 @@ const preferences: SceneSequence = {
   },
 };
 
-export const SETTINGS_SEQUENCES = [money, preferences];
+const exportHistory = tapControl('csvExport.title');
+
+const accountData: SceneSequence = {
+  name: 'categories, export and deletion',
+  accounts: ['empty'],
+  scenes: {
+    'category-form-error': [
+      openSettings,
+      tapControl('settings.categories.title'),
+      tapControl('categories.add'),
+      tapControl('categories.save'),
+      waitForText('validation.name.empty'),
+    ],
+    'categories-empty': [
+      closeScreen,
+      deleteOnAnotherDevice('categories'),
+      waitForText('categories.emptyTitle'),
+    ],
+    'export-failure-dialog': [
+      goBack,
+      changeSandbox(({ device }) => {
+        device.fileSharing.shareCsv = () => Promise.reject(new Error('No space left on device'));
+      }),
+      exportHistory,
+      waitForText('csvExport.failure.title'),
+    ],
+    // Also shows a renewal date, and reminders that are on without this device's permission.
+    'settings-exporting': [
+      tapControl('common.ok'),
+      changeSandbox(({ device, server, billing }, uid) => {
+        device.fileSharing.shareCsv = () => new Promise(() => {});
+        const metadata = { createdAt: 0, updatedAt: 0, deletedAt: null };
+        server.putDocument(uid, 'settings', 'billReminders', { ...metadata, value: true });
+        server.setPremium(uid, true, Date.parse('2027-04-18T12:00'));
+        return billing.emitUpdate();
+      }),
+      waitForText('reminders.permissionNeeded'),
+      exportHistory,
+      waitForText('csvExport.preparing'),
+    ],
+    'store-failure-dialog': [
+      ({ page }) =>
+        page.evaluate(() => {
+          window.open = () => {
+            throw new Error('No application handles the URL');
+          };
+        }),
+      tapControl('settings.plan.manage'),
+      waitForText('settings.plan.storeFailure.title'),
+    ],
+    'deleting-account': [
+      tapControl('common.ok'),
+      changeSandbox(({ auth, device }) => {
+        // The request stays pending until the next scene goes offline.
+        auth.deleteAccount = () =>
+          new Promise(resolve =>
+            device.network.observeConnection(isOnline => isOnline || resolve()),
+          );
+      }),
+      tapControl('settings.deleteAccount.title'),
+      tapControl('settings.deleteAccount.submit'),
+      tapControl('settings.deleteAccount.confirm'),
+      waitForText('settings.deleteAccount.deleting'),
+    ],
+    'account-deleted-toast': [goOffline, waitForText('settings.deleteAccount.deleted')],
+  },
+};
+
+export const SETTINGS_SEQUENCES = [money, preferences, accountData];

@@ -1,13 +1,15 @@
 import {
+  cancelDialog,
   changeSandbox,
+  closeScreen,
   goBack,
   goOffline,
-  goOnline,
   openSettings,
   saveExpense,
   tapControl,
   waitForText,
 } from '../steps';
+import { deleteOnAnotherDevice } from '../deleteOnAnotherDevice';
 import type { SceneSequence } from '../types';
 
 /** React logs the error that its boundary catches, so the accessibility test expects this one. */
@@ -22,14 +24,38 @@ const syncProblems: SceneSequence = {
     'sync-synced': [openSettings, tapControl('sync.title')],
     'home-offline': [goBack, goBack, goOffline, ...saveExpense, waitForText('sync.details')],
     'sync-offline': [tapControl('sync.details')],
+    'sync-waiting': [
+      changeSandbox(({ device, server }) => {
+        // An unexpected server error is retried, and the change stays in the outbox meanwhile.
+        server.refuseWrites(() => {
+          throw new Error('Internal server error');
+        });
+        device.network.setOnline(true);
+      }),
+      waitForText('sync.messages.waiting'),
+    ],
     'sync-paused': [
       changeSandbox(({ server }) => server.refuseWrites(() => true)),
-      goOnline,
+      tapControl('sync.syncNow'),
       waitForText('sync.messages.refused'),
     ],
     'home-paused': [goBack, waitForText('sync.notice.paused')],
+    'settings-sync-paused': [openSettings],
+    'sign-out-unsynced-dialog': [tapControl('app.signOut')],
+    'sync-storage-full': [
+      cancelDialog,
+      tapControl('sync.title'),
+      changeSandbox(({ accountStorages, server }, uid) => {
+        server.refuseWrites(() => false);
+        accountStorages.get(uid)?.failAfterWrites(0);
+      }),
+      retrySync,
+      waitForText('sync.messages.storageFull'),
+    ],
     'sync-session-expired': [
-      tapControl('sync.details'),
+      changeSandbox(({ accountStorages }, uid) =>
+        accountStorages.get(uid)?.failAfterWrites(Infinity),
+      ),
       changeSandbox(({ server }, uid) => server.setSessionExpired(uid, true)),
       retrySync,
       waitForText('sync.messages.sessionExpired'),
@@ -37,19 +63,30 @@ const syncProblems: SceneSequence = {
     'sync-unreadable-record': [
       changeSandbox(({ server }, uid) => {
         server.setSessionExpired(uid, false);
-        server.refuseWrites(() => false);
         server.putDocument(uid, 'entries', 'malformed', {});
       }),
       retrySync,
       waitForText('sync.unreadable.message'),
     ],
+    'home-unreadable-record': [goBack, goBack, waitForText('sync.details')],
+    'deleted-elsewhere-dialog': [
+      tapControl('entry.uncategorised'),
+      deleteOnAnotherDevice('entries'),
+      tapControl('entry.save.expense'),
+      waitForText('common.restoreDialog.title'),
+    ],
     'sync-account-missing': [
+      cancelDialog,
+      closeScreen,
+      tapControl('sync.details'),
       tapControl('sync.unreadable.dismiss'),
       changeSandbox(({ server }, uid) => server.deleteUser(uid)),
       tapControl('sync.syncNow'),
       waitForText('sync.messages.accountMissing'),
     ],
+    'sign-out-account-missing-dialog': [tapControl('sync.signInAgain')],
     'save-failure-dialog': [
+      cancelDialog,
       goBack,
       changeSandbox(({ accountStorages }, uid) => accountStorages.get(uid)?.failAfterWrites(0)),
       ...saveExpense,

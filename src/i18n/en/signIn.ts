@@ -6,7 +6,7 @@ export const signIn = {
   requestCode: 'Email me a code',
   sameStep: 'New or returning, it is the same step.',
   codeTitle: 'Check your email',
-  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  codeSent: 'We sent a 6-digit code to <email/>. It works for 10 minutes.',
   code: 'Sign-in code',
   submit: 'Sign in',
   resend: 'Send a new code',

@@ -8,7 +8,7 @@ export const signIn: typeof en.signIn = {
   requestCode: 'ईमेल पर कोड भेजें',
   sameStep: 'नए हों या पुराने, तरीका एक ही है।',
   codeTitle: 'अपना ईमेल देखें',
-  codeSent: 'हमने {{email}} पर 6 अंकों का कोड भेजा है। यह 10 मिनट तक चलेगा।',
+  codeSent: 'हमने <email/> पर 6 अंकों का कोड भेजा है। यह 10 मिनट तक चलेगा।',
   code: 'साइन-इन कोड',
   submit: 'साइन इन करें',
   resend: 'नया कोड भेजें',

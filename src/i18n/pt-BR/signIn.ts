@@ -9,7 +9,7 @@ export const signIn: typeof en.signIn = {
   requestCode: 'Receber código por e-mail',
   sameStep: 'Primeira vez ou não, o passo é o mesmo.',
   codeTitle: 'Confira seu e-mail',
-  codeSent: 'Enviamos um código de 6 dígitos para {{email}}. Ele vale por 10 minutos.',
+  codeSent: 'Enviamos um código de 6 dígitos para <email/>. Ele vale por 10 minutos.',
   code: 'Código de acesso',
   submit: 'Entrar',
   resend: 'Enviar novo código',

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Field } from '../../components/forms/Field';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -49,13 +50,20 @@ export function CodeStep({
         isLoading={pendingRequest === 'verifyCode'}
         onPress={() => signIn.verifyCode(email, code)}
       />
-      <Button
-        variant="text"
-        label={canResend ? t('signIn.resend') : t('signIn.resendIn', { seconds: remainingSeconds })}
-        isDisabled={!canResend}
-        isLoading={pendingRequest === 'requestCode'}
-        onPress={() => signIn.requestCode(email)}
-      />
+      {canResend ? (
+        <Button
+          variant="text"
+          label={t('signIn.resend')}
+          isLoading={pendingRequest === 'requestCode'}
+          onPress={() => signIn.requestCode(email)}
+        />
+      ) : (
+        <View style={tw`min-h-11 justify-center`}>
+          <AppText color="foregroundMuted" style={tw`text-center`}>
+            {t('signIn.resendIn', { seconds: remainingSeconds })}
+          </AppText>
+        </View>
+      )}
     </>
   );
 
@@ -65,7 +73,10 @@ export function CodeStep({
       footer={footer}
     >
       <AppText color="foregroundSecondary" style={tw`mb-2`}>
-        {t('signIn.codeSent', { email })}
+        <Trans
+          i18nKey="signIn.codeSent"
+          components={{ email: <AppText variant="row">{email}</AppText> }}
+        />
       </AppText>
       <Field
         label={t('signIn.code')}

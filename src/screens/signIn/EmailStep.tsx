@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppMark } from '../../components/domain/AppMark';
 import { TextField } from '../../components/forms/TextField';
+import { FooterLinks } from '../../components/layout/FooterLinks';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { AppText } from '../../components/primitives/AppText';
 import { Button } from '../../components/primitives/Button';
-import { TextLink } from '../../components/primitives/TextLink';
+import { useIsCompact } from '../../components/primitives/useIsCompact';
 import { useIsKeyboardVisible } from '../../hooks/app/useIsKeyboardVisible';
 import type { SignIn } from '../../hooks/signIn/useSignIn';
 import { useTheme } from '../../theme/theme';
@@ -29,7 +30,12 @@ export function EmailStep({
   const { tw } = useTheme();
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsCompact();
   const { errorReason } = signIn;
+  const legalLinks = LEGAL_DOCUMENT_IDS.map(document => ({
+    label: t(`paywall.${document}`),
+    onPress: () => onOpenDocument(document),
+  }));
 
   const footer = (
     <View style={tw`gap-3`}>
@@ -55,25 +61,7 @@ export function EmailStep({
         isLoading={signIn.pendingRequest !== null}
         onPress={() => signIn.requestCode(emailText)}
       />
-      <AppText
-        variant="caption"
-        maxFontSizeMultiplier={1.4}
-        color="foregroundMuted"
-        style={tw`text-center`}
-      >
-        {t('signIn.sameStep')}
-      </AppText>
-      {!isKeyboardVisible && (
-        <View style={tw`flex-row flex-wrap justify-center gap-x-5`}>
-          {LEGAL_DOCUMENT_IDS.map(document => (
-            <TextLink
-              key={document}
-              label={t(`paywall.${document}`)}
-              onPress={() => onOpenDocument(document)}
-            />
-          ))}
-        </View>
-      )}
+      <FooterLinks caption={t('signIn.sameStep')} links={isKeyboardVisible ? [] : legalLinks} />
     </View>
   );
 
@@ -85,7 +73,11 @@ export function EmailStep({
       </View>
       <View style={tw`grow justify-center gap-3`}>
         {!isKeyboardVisible && <IncomeIllustration />}
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.4}
+        >
           {t('signIn.headline')}
         </AppText>
         <AppText color="foregroundSecondary">{t('signIn.intro')}</AppText>

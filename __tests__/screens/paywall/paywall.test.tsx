@@ -51,6 +51,12 @@ test('a double tap starts one purchase', async () => {
   expect(purchase).toHaveBeenCalledTimes(1);
 });
 
+test('a pending purchase disables Subscribe', async () => {
+  await openPaywall({ mode: 'pending' });
+  await pressControl(SUBSCRIBE);
+  expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeDisabled();
+});
+
 test('a pending purchase closes the Paywall when it completes', async () => {
   const { billing } = await openPaywall({ mode: 'pending' });
   await pressControl(SUBSCRIBE);

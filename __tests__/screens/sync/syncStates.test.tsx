@@ -1,5 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { flushAsyncWork, renderApp } from '../../support/renderApp';
+import {
+  createSignedInEnvironment,
+  flushAsyncWork,
+  launchApp,
+  renderApp,
+} from '../../support/renderApp';
 import { expectFigure, logEntry, pressControl } from '../../support/userActions';
 
 /** In two steps, because effects that start a timer run only when `act` ends. */
@@ -53,7 +58,7 @@ test('offline changes are counted on Home until they sync', async () => {
   expect(queryNoticeLink()).toBeNull();
 });
 
-test('a refused write pauses sync, and Retry resumes it', async () => {
+test('a refused write pauses sync, and "Try again" resumes it', async () => {
   const { server, listServerRecords } = await renderApp();
   server.refuseWrites(() => true);
   await logEntry('expense', '40');
@@ -63,7 +68,7 @@ test('a refused write pauses sync, and Retry resumes it', async () => {
   expect(screen.getByText('1 change')).toBeOnTheScreen();
 
   server.refuseWrites(() => false);
-  await pressControl('Retry');
+  await pressControl('Try again');
 
   expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   expect(listServerRecords('entries')).toHaveLength(1);
@@ -92,6 +97,21 @@ test('an account deleted elsewhere stays on the device until the user deletes it
   await pressControl('Delete for good');
 
   expect(accountStorages.has(uid)).toBe(false);
+});
+
+test('the records of an account deleted elsewhere can be exported', async () => {
+  const { device } = await renderAppAfter(({ server, uid }) => server.deleteUser(uid));
+  await pressControl('Details');
+  await pressControl('Export your history');
+  expect(device.fileSharing.sharedFiles).toHaveLength(1);
+});
+
+test('records of a newer format ask for an update and offer no retry', async () => {
+  const environment = await createSignedInEnvironment();
+  environment.accountStorages.get(environment.uid).set('formatVersion', '999');
+  await launchApp(environment);
+  expect(screen.getByText('Update Tideover')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
 test('signing out of an account deleted elsewhere says to export first', async () => {

@@ -1,7 +1,6 @@
 import {
   cancelDialog,
   changeSandbox,
-  closeScreen,
   goBack,
   goOffline,
   openSettings,
@@ -9,13 +8,12 @@ import {
   tapControl,
   waitForText,
 } from '../steps';
-import { deleteOnAnotherDevice } from '../deleteOnAnotherDevice';
 import type { SceneSequence } from '../types';
 
 /** React logs the error that its boundary catches, so the accessibility test expects this one. */
 export const SIMULATED_RENDER_ERROR = 'Simulated render failure';
 
-const retrySync = tapControl('sync.retry');
+const retrySync = tapControl('common.tryAgain');
 
 const syncProblems: SceneSequence = {
   name: 'sync and failures',
@@ -69,15 +67,7 @@ const syncProblems: SceneSequence = {
       waitForText('sync.unreadable.message'),
     ],
     'home-unreadable-record': [goBack, goBack, waitForText('sync.details')],
-    'deleted-elsewhere-dialog': [
-      tapControl('entry.uncategorised'),
-      deleteOnAnotherDevice('entries'),
-      tapControl('entry.save.expense'),
-      waitForText('common.restoreDialog.title'),
-    ],
     'sync-account-missing': [
-      cancelDialog,
-      closeScreen,
       tapControl('sync.details'),
       tapControl('sync.unreadable.dismiss'),
       changeSandbox(({ server }, uid) => server.deleteUser(uid)),

@@ -1,13 +1,12 @@
 export const sync = {
   title: 'Sync',
   syncNow: 'Sync now',
-  retry: 'Retry',
   signInAgain: 'Sign in again',
   deleteHere: 'Delete it here too',
   details: 'Details',
   lastSynced: 'Last synced',
   waitingChanges: 'Waiting to sync',
-  noChanges: 'Nothing',
+  noChanges: 'nothing',
   changes_one: '{{count, number}} change',
   changes_other: '{{count, number}} changes',
   footnote: 'Everything is saved on this phone first, so Tideover works without a connection.',
@@ -34,6 +33,7 @@ export const sync = {
     waiting: 'Syncing',
     offline: 'Offline',
     paused: 'Sync paused',
+    accountMissing: 'Account not found',
   },
   messages: {
     synced: 'Your records are in your account. Sign in on any phone to see them.',
@@ -41,10 +41,10 @@ export const sync = {
     offline:
       'Tideover cannot reach your account right now. Carry on as usual: syncing starts again by itself.',
     refused:
-      'The server turned down a request. Your changes are safe on this phone. If retrying does not help, update Tideover.',
+      'The server turned down a request. Your changes are safe on this phone. If trying again does not help, update Tideover.',
     sessionExpired:
       'Your sign-in has expired. Your changes are safe on this phone, and will sync once you sign in again.',
-    storageFull: 'This phone is out of storage. Free some space, then retry.',
+    storageFull: 'This phone is out of storage. Free some space, then try again.',
     accountMissing:
       'This account is no longer on the server. It was probably deleted on another phone. Your records are still here, and you can export them. If you did not delete it, sign in again.',
   },

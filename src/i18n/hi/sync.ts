@@ -3,7 +3,6 @@ import type * as en from '../en/sync';
 export const sync: typeof en.sync = {
   title: 'सिंक',
   syncNow: 'अभी सिंक करें',
-  retry: 'फिर कोशिश करें',
   signInAgain: 'फिर साइन इन करें',
   deleteHere: 'यहाँ से भी डिलीट करें',
   details: 'जानकारी',
@@ -36,6 +35,7 @@ export const sync: typeof en.sync = {
     waiting: 'सिंक हो रहा है',
     offline: 'ऑफ़लाइन',
     paused: 'सिंक रुका है',
+    accountMissing: 'अकाउंट नहीं मिला',
   },
   messages: {
     synced: 'आपके रिकॉर्ड आपके अकाउंट में हैं। उन्हें देखने के लिए किसी भी फ़ोन पर साइन इन करें।',
@@ -54,7 +54,7 @@ export const sync: typeof en.sync = {
     title_other: '{{count, number}} रिकॉर्ड पढ़े नहीं जा सके',
     message:
       'आपके आँकड़ों में कुछ छूटा हो सकता है। Tideover हर दिन सही कॉपी ढूँढता है। ऐप अपडेट करें और पक्का करने के लिए बैलेंस मिलाएँ।',
-    dismiss: 'हटाएँ',
+    dismiss: 'यह सूचना छिपाएँ',
   },
   notice: {
     offline_one: 'ऑफ़लाइन। {{count, number}} बदलाव यहाँ सेव है और बाद में सिंक होगा।',

@@ -3,13 +3,12 @@ import type * as en from '../en/sync';
 export const sync: typeof en.sync = {
   title: 'Sincronização',
   syncNow: 'Sincronizar agora',
-  retry: 'Tentar de novo',
   signInAgain: 'Entrar de novo',
   deleteHere: 'Excluir aqui também',
   details: 'Detalhes',
   lastSynced: 'Última sincronização',
   waitingChanges: 'Pendente',
-  noChanges: 'Nada',
+  noChanges: 'nada',
   changes_one: '{{count, number}} alteração',
   changes_other: '{{count, number}} alterações',
   footnote: 'Tudo é salvo primeiro neste celular, então o Tideover funciona sem internet.',
@@ -36,6 +35,7 @@ export const sync: typeof en.sync = {
     waiting: 'Sincronizando',
     offline: 'Offline',
     paused: 'Sincronização pausada',
+    accountMissing: 'Conta não encontrada',
   },
   messages: {
     synced: 'Seus registros estão na sua conta. Entre em qualquer celular para vê-los.',

@@ -13,8 +13,12 @@ export function OpenFailureScreen({ cause, onRetry }: OpenFailureScreenProps): R
   const { t } = useTranslation();
   const { auth } = useServices();
   return (
-    <FailureScreen title={t(`app.${cause}.title`)} message={t(`app.${cause}.message`)}>
-      <Button label={t('common.tryAgain')} onPress={onRetry} />
+    <FailureScreen
+      icon={cause === 'newerFormat' ? 'arrow-up-circle-outline' : undefined}
+      title={t(`app.${cause}.title`)}
+      message={t(`app.${cause}.message`)}
+    >
+      {cause === 'openFailure' && <Button label={t('common.tryAgain')} onPress={onRetry} />}
       <Button variant="text" label={t('app.signOut')} onPress={auth.signOut} />
     </FailureScreen>
   );

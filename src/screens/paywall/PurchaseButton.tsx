@@ -20,7 +20,7 @@ export function PurchaseButton({ paywall }: { paywall: Paywall }): ReactElement 
     <Button
       label={getLabel()}
       isLoading={isLoadingPrice || activeRequest !== null}
-      isDisabled={status === 'offline'}
+      isDisabled={status === 'offline' || status === 'pending'}
       onPress={retry ?? paywall.purchase}
     />
   );

@@ -24,6 +24,8 @@ export function ReserveScreen({ route, navigation }: StackScreenProps<'Reserve'>
   const history = useMemo(() => listReserveHistory(ledger, kind), [ledger, kind]);
   const { visibleItems, hasHiddenItems } = useVisibleHistory(history);
   const isActive = kind === 'tax' || ledger.settings.emergencyGoalMinor !== null;
+  // Tax can be due before any is held, but a fund that was never filled has nothing to use.
+  const canRelease = kind === 'tax' || (isActive && history.length > 0);
 
   const header = (
     <>
@@ -55,7 +57,7 @@ export function ReserveScreen({ route, navigation }: StackScreenProps<'Reserve'>
         header={header}
         footer={footer}
       />
-      {isActive && (
+      {canRelease && (
         <ScreenFooter>
           <Button
             label={t(`reserves.${kind}.release`)}

@@ -10,7 +10,7 @@ import { useSyncState } from '../../hooks/account/useSync';
 import { useLastSyncedText } from '../../hooks/settings/useLastSyncedText';
 import { deriveSyncCondition } from '../../sync/deriveSyncCondition';
 import { useTheme } from '../../theme/theme';
-import { ExportRow } from '../settings/ExportRow';
+import { AccountMissingCard } from './AccountMissingCard';
 import { SyncStatusCard } from './SyncStatusCard';
 import { UnreadableRecordsCard } from './UnreadableRecordsCard';
 
@@ -27,7 +27,11 @@ export function SyncDetailsScreen(): ReactElement {
   return (
     <ScrollScreen header={<StackHeader title={t('sync.title')} />}>
       {unreadableCount > 0 && <UnreadableRecordsCard count={unreadableCount} />}
-      {isStatusShown && <SyncStatusCard condition={condition} />}
+      {condition === 'accountMissing' ? (
+        <AccountMissingCard />
+      ) : (
+        isStatusShown && <SyncStatusCard condition={condition} />
+      )}
       <ListCard>
         <ListRow
           icon="time-outline"
@@ -44,7 +48,6 @@ export function SyncDetailsScreen(): ReactElement {
           }
           valueColor="foregroundSecondary"
         />
-        {condition === 'accountMissing' && <ExportRow />}
       </ListCard>
       <AppText variant="caption" color="foregroundMuted" style={tw`text-center`}>
         {t('sync.footnote')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/primitives/Button';
@@ -15,12 +14,14 @@ const CONDITION_STYLES = {
   refused: { titleKey: 'paused', icon: 'pause-outline', color: 'tax' },
   sessionExpired: { titleKey: 'paused', icon: 'key-outline', color: 'tax' },
   storageFull: { titleKey: 'paused', icon: 'phone-portrait-outline', color: 'tax' },
-  accountMissing: { titleKey: 'paused', icon: 'person-remove-outline', color: 'negative' },
 } as const;
 
-export function SyncStatusCard({ condition }: { condition: SyncCondition }): ReactElement {
+interface SyncStatusCardProps {
+  condition: Exclude<SyncCondition, 'accountMissing'>;
+}
+
+export function SyncStatusCard({ condition }: SyncStatusCardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isSyncing, syncNow } = useManualSync();
   const signOut = useSignOut();
   const { titleKey, ...iconProps } = CONDITION_STYLES[condition];
@@ -35,20 +36,10 @@ export function SyncStatusCard({ condition }: { condition: SyncCondition }): Rea
       {isSessionExpired && <Button label={t('sync.signInAgain')} onPress={signOut} />}
       <Button
         variant={isSessionExpired ? 'text' : retryVariant}
-        label={t(isRejected ? 'sync.retry' : 'sync.syncNow')}
+        label={t(isRejected ? 'common.tryAgain' : 'sync.syncNow')}
         isLoading={isSyncing}
         onPress={syncNow}
       />
-      {condition === 'accountMissing' && (
-        <>
-          <Button variant="text" label={t('sync.signInAgain')} onPress={signOut} />
-          <Button
-            variant="destructiveText"
-            label={t('sync.deleteHere')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </>
-      )}
     </EmptyState>
   );
 }

@@ -5,7 +5,7 @@ import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
-import { ChipField } from './ChipField';
+import { GridField } from './GridField';
 
 interface IconFieldProps {
   label: string;
@@ -27,7 +27,7 @@ export function IconField({
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
-    <ChipField label={label}>
+    <GridField label={label}>
       {icons.map(icon => {
         const isSelected = icon === value;
         return (
@@ -38,7 +38,7 @@ export function IconField({
             aria-checked={isSelected}
             onPress={() => onChange(icon)}
             style={tw.style(
-              'h-12 w-12 items-center justify-center rounded-full',
+              'h-11 w-11 items-center justify-center rounded-full',
               isSelected
                 ? `border-2 border-${color} bg-${color}/15`
                 : 'border border-outline bg-controlBackground',
@@ -52,6 +52,6 @@ export function IconField({
           </Touchable>
         );
       })}
-    </ChipField>
+    </GridField>
   );
 }

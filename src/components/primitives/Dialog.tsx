@@ -18,7 +18,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
 
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <FadeInView style={tw`flex-1 items-center justify-center px-5 py-16`}>
+      <FadeInView style={tw`flex-1 items-center justify-center px-3 py-16`}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -26,7 +26,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           style={tw`absolute inset-0 bg-scrim/60`}
         />
         <View
-          style={tw`w-full max-w-96 shrink rounded-sheet border border-outline bg-cardBackground`}
+          style={tw`w-full max-w-80 shrink rounded-sheet border border-outline bg-cardBackground`}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`gap-2 p-5`}>
             <AppText role="heading" variant="figure">

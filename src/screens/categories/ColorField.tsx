@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipField } from '../../components/forms/ChipField';
+import { GridField } from '../../components/forms/GridField';
 import { Icon } from '../../components/primitives/Icon';
 import { Touchable } from '../../components/primitives/Touchable';
 import { CATEGORY_COLORS } from '../../theme/recordStyles';
@@ -18,7 +18,7 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
-    <ChipField label={t('categories.color')}>
+    <GridField label={t('categories.color')}>
       {COLOR_KEYS.map(key => {
         const color = CATEGORY_COLORS[key];
         const isSelected = key === value;
@@ -29,7 +29,7 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
             aria-label={t(`categories.colors.${key}`)}
             aria-checked={isSelected}
             onPress={() => onChange(key)}
-            style={tw`h-12 w-12 rounded-full border-2 p-1 border-${isSelected ? color : 'transparent'}`}
+            style={tw`h-11 w-11 rounded-full border-2 p-1 border-${isSelected ? color : 'transparent'}`}
           >
             <View style={tw`flex-1 items-center justify-center rounded-full bg-${color}`}>
               {isSelected && <Icon name="checkmark" color="screenBackground" />}
@@ -37,6 +37,6 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
           </Touchable>
         );
       })}
-    </ChipField>
+    </GridField>
   );
 }

@@ -60,8 +60,8 @@ export function useDeleteAccount(): AccountDeletion {
       const isConfirmed =
         deletion.isError ||
         (await confirmAction({
-          title: t('settings.deleteAccount.confirmTitle', { email: user.email }),
-          message: t('settings.deleteAccount.confirmMessage'),
+          title: t('settings.deleteAccount.confirmTitle'),
+          message: t('settings.deleteAccount.confirmMessage', { email: user.email }),
           confirmLabel: t('settings.deleteAccount.confirm'),
           isDestructive: true,
         }));

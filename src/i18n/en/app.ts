@@ -31,7 +31,7 @@ export const app = {
   },
   rebuild: {
     title: 'Checking your records',
-    message: 'This takes a moment and happens only once.',
+    message: 'Your figures appear as soon as this is done.',
   },
   restore: {
     title: 'Bringing in your records',

@@ -67,7 +67,7 @@ export const settings = {
       noRate:
         'Smart Tax has no rate for {{currency}} today, so your own rate applies. It covers India (INR) and Brazil (BRL).',
     },
-    assumptionsTitle: 'What it assumes',
+    assumptionsTitle: 'What Smart Tax assumes',
     assumptions: {
       INR: 'You are a self-employed professional under presumptive taxation. The rate matches the TDS on professional fees. With receipts up to ₹24 lakh a year you usually owe nothing, and can use a lower rate of your own. GST is not included.',
       BRL: 'You are self-employed, earn R$3,000 to R$10,000 a month, and pay income tax and INSS. What you owe can be well above or below this rate. If you are an MEI, use your own rate and add your fixed monthly payment as a bill.',
@@ -114,9 +114,9 @@ export const settings = {
     otherPhones: 'Other phones stop syncing. Remove Tideover from them to erase their copy.',
     submit: 'Delete my account',
     deleting: 'Deleting your account',
-    confirmTitle: 'Delete {{email}}?',
+    confirmTitle: 'Delete your account?',
     confirmMessage:
-      'All of your records are erased for good. If you have a subscription, it keeps renewing until you cancel it in the store.',
+      'All records of {{email}} are erased for good. If you have a subscription, it keeps renewing until you cancel it in the store.',
     confirm: 'Delete for good',
     failure:
       'We could not confirm the deletion, so nothing was removed from this phone. Check your connection and try again to finish.',

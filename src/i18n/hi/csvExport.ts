@@ -2,7 +2,7 @@ import type * as en from '../en/csvExport';
 
 export const csvExport: typeof en.csvExport = {
   title: 'हिस्ट्री एक्सपोर्ट करें',
-  subtitle: 'सब कुछ, स्प्रेडशीट के लिए CSV फ़ाइल में',
+  subtitle: 'सब कुछ, स्प्रेडशीट (CSV) में',
   preparing: 'फ़ाइल तैयार हो रही है',
   failure: {
     title: 'एक्सपोर्ट पूरा नहीं हुआ',

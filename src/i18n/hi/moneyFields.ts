@@ -3,7 +3,7 @@ import type * as en from '../en/moneyFields';
 export const moneyFields: typeof en.moneyFields = {
   searchCurrencies: 'करेंसी खोजें',
   noCurrencyTitle: 'कोई करेंसी नहीं मिली',
-  noCurrencyMessage: 'उसका नाम या तीन अक्षर का कोड लिखें, जैसे EUR।',
+  noCurrencyMessage: 'उसका नाम या EUR जैसा तीन अक्षर का कोड लिखें।',
   openingBalance: 'शुरुआती बैलेंस',
   overdrawn: 'मेरा बैलेंस माइनस में है',
   overdrawnHint: 'यह रकम मुझे चुकानी है।',

@@ -30,7 +30,10 @@ export const app: typeof en.app = {
     title: 'Atualize o Tideover',
     message: 'Seus registros foram salvos por uma versão mais nova. Atualize o app para abri-los.',
   },
-  rebuild: { title: 'Conferindo seus registros', message: 'É rápido e só acontece uma vez.' },
+  rebuild: {
+    title: 'Conferindo seus registros',
+    message: 'Seus números aparecem assim que terminar.',
+  },
   restore: {
     title: 'Trazendo seus registros',
     message: 'Seus números aparecem assim que tudo chegar.',

@@ -9,7 +9,7 @@ export const paywall: typeof en.paywall = {
     cashFlow: 'O plano grátis mostra três meses. Veja seis ou doze lado a lado.',
     trends: 'Veja como sua renda e seus gastos variam ao longo do ano.',
     projections: 'Veja o que os próximos 60 e 90 dias podem render.',
-    smartTax: 'Comece com uma alíquota de reserva para o Brasil ou a Índia, em vez de um chute.',
+    smartTax: 'Em vez de adivinhar, comece com uma alíquota para o Brasil ou a Índia.',
     forecast: 'O plano grátis vê 30 dias à frente. Veja um aperto chegando com 60 ou 90 dias.',
     sustainableSalary: 'Descubra quanto você pode se pagar todo mês, inclusive nos fracos.',
     taxSummary: 'Tenha todo o seu ano fiscal em uma página.',

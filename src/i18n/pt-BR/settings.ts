@@ -70,7 +70,7 @@ export const settings: typeof en.settings = {
       noRate:
         'O Imposto Inteligente não tem alíquota para {{currency}} hoje, então vale a sua. Ele cobre Brasil (BRL) e Índia (INR).',
     },
-    assumptionsTitle: 'O que ele considera',
+    assumptionsTitle: 'Premissas do Imposto Inteligente',
     assumptions: {
       INR: 'Você é profissional autônomo no regime de tributação presumida. A alíquota equivale ao TDS sobre honorários. Com receitas de até ₹24 lakh (2,4 milhões de rupias) por ano, em geral você não deve nada e pode usar uma alíquota própria menor. O GST não está incluído.',
       BRL: 'Você é autônomo, ganha de R$ 3.000 a R$ 10.000 por mês e paga imposto de renda e INSS. O valor devido pode ficar bem acima ou abaixo desta alíquota. Se você é MEI, use sua própria alíquota e adicione o DAS mensal como conta a pagar.',
@@ -118,9 +118,9 @@ export const settings: typeof en.settings = {
       'Outros celulares param de sincronizar. Remova o Tideover deles para apagar a cópia.',
     submit: 'Excluir minha conta',
     deleting: 'Excluindo sua conta',
-    confirmTitle: 'Excluir {{email}}?',
+    confirmTitle: 'Excluir sua conta?',
     confirmMessage:
-      'Todos os seus registros são apagados para sempre. Se você tem assinatura, ela continua se renovando até você cancelar na loja.',
+      'Todos os registros de {{email}} são apagados para sempre. Se você tem assinatura, ela continua se renovando até você cancelar na loja.',
     confirm: 'Excluir para sempre',
     failure:
       'Não conseguimos confirmar a exclusão, então nada foi removido deste celular. Confira a conexão e tente de novo para concluir.',

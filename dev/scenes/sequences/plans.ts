@@ -24,7 +24,12 @@ const freePlan: SceneSequence = {
   name: 'free plan',
   accounts: ['free'],
   scenes: {
-    'runway-locked': openRunway,
+    'tax-reserve-locked': [
+      tapControl('home.taxHeld'),
+      tapControl('breakdown.links.tax'),
+      waitForText('reserves.history.locked'),
+    ],
+    'runway-locked': [goBack, ...openRunway],
     'entries-search-locked': [
       openTab('Activity'),
       fillField('activity.search', 'zzz'),
@@ -38,8 +43,8 @@ const freePlan: SceneSequence = {
       ...pickDate('2026-10-01'),
     ],
     'already-in-balance-dialog': [tapControl('entry.save.expense')],
+    'saved-hidden-toast': [tapControl('entry.alreadyInBalance.yes')],
     'settings-notifications-denied': [
-      tapControl('entry.alreadyInBalance.yes'),
       openTab('Home'),
       openSettings,
       changeSandbox(({ device }) => (device.notifier.permission = 'denied')),
@@ -69,21 +74,52 @@ const paywall: SceneSequence = {
       tapControl('paywall.restore'),
       waitForText('paywall.notices.nothingToRestore'),
     ],
+    'paywall-offline': [goOffline, waitForText('paywall.notices.offline')],
+    'paywall-receipt-rejected': [
+      goOnline,
+      changeSandbox(({ billing }) => {
+        billing.mode = 'succeed';
+        billing.verificationFailureReason = 'receiptRejected';
+      }),
+      subscribe,
+      waitForText('paywall.notices.receiptRejected'),
+    ],
     'paywall-pending': [
       changeSandbox(({ billing }) => (billing.mode = 'pending')),
       subscribe,
       waitForText('paywall.notices.pending'),
     ],
-    'paywall-offline': [goOffline, waitForText('paywall.notices.offline')],
+    'paywall-unverified': [
+      changeSandbox(({ billing }) => {
+        billing.mode = 'succeed';
+        billing.verificationFailureReason = 'verificationUnavailable';
+      }),
+      closeScreen,
+      tapControl('settings.plan.free'),
+      subscribe,
+      waitForText('paywall.notices.verificationUnavailable'),
+    ],
+    'paywall-awaiting-sync': [
+      changeSandbox(({ billing, server }) => {
+        billing.verificationFailureReason = null;
+        server.setOffline(true);
+      }),
+      tapControl('common.tryAgain'),
+      waitForText('paywall.notices.entitled'),
+    ],
     'paywall-restoring': [
-      goOnline,
       changeSandbox(({ billing }) => (billing.delayMs = 600_000)),
       tapControl('paywall.restore'),
       waitForText('paywall.restoring'),
     ],
-    'tax-summary-locked': [
-      grantPremium,
+    'premium-unlocked-toast': [
+      changeSandbox(({ server, billing }) => {
+        server.setOffline(false);
+        return billing.emitUpdate();
+      }),
       waitForText('paywall.unlocked'),
+    ],
+    'tax-summary-locked': [
       goBack,
       tapControl('home.taxHeld'),
       tapControl('breakdown.links.tax'),
@@ -112,6 +148,14 @@ const overspent: SceneSequence = {
     'stream-missing': [
       deleteRemoteRecord('streams', 'camp'),
       waitForText('streams.detail.missingTitle'),
+    ],
+    'paywall-loading-price': [
+      goBack,
+      changeSandbox(({ billing }) => (billing.delayMs = 600_000)),
+      openTab('Home'),
+      openSettings,
+      tapControl('settings.plan.free'),
+      waitForText('paywall.loadingPrice'),
     ],
   },
 };

@@ -1,7 +1,9 @@
+import { DEFAULT_CATEGORIES } from '../../../src/modules/actions/defaultCategories';
 import {
   cancelDialog,
   changeSandbox,
   closeScreen,
+  deleteRemoteRecord,
   discardForm,
   fillField,
   goBack,
@@ -12,7 +14,6 @@ import {
   tapControl,
   waitForText,
 } from '../steps';
-import { deleteOnAnotherDevice } from '../deleteOnAnotherDevice';
 import type { SceneSequence } from '../types';
 
 const money: SceneSequence = {
@@ -29,7 +30,7 @@ const money: SceneSequence = {
       tapControl('common.save'),
     ],
     categories: [cancelDialog, ...discardForm, tapControl('settings.categories.title')],
-    'category-form': [tapControl('entry.defaultCategories.groceries')],
+    'category-form': [tapControl(/^(Pets|Professional memberships)/)],
     'delete-category-dialog': [tapControl('common.delete')],
     'delete-account': [
       cancelDialog,
@@ -100,7 +101,7 @@ const accountData: SceneSequence = {
     ],
     'categories-empty': [
       closeScreen,
-      deleteOnAnotherDevice('categories'),
+      ...DEFAULT_CATEGORIES.map(({ id }) => deleteRemoteRecord('categories', id)),
       waitForText('categories.emptyTitle'),
     ],
     'export-failure-dialog': [

@@ -28,6 +28,8 @@ export interface DateFormatter {
   /** "Today", "Yesterday", "Tomorrow", a weekday within the past week, or the date. */
   formatRelativeDate(date: IsoDate, style?: keyof typeof DATE_STYLES): string;
   formatMonth(month: IsoMonth, style?: keyof typeof MONTH_STYLES): string;
+  /** For a heading or a row's title: "Março de 2027", where `formatMonth` gives "março de 2027". */
+  formatMonthTitle(month: IsoMonth, style: 'shortWithYear' | 'longWithYear'): string;
   formatWeekday(date: IsoDate, style?: 'narrow' | 'short' | 'long'): string;
   /** `hour`:00 on the locale's 12- or 24-hour clock. */
   formatHour(hour: number): string;
@@ -51,6 +53,11 @@ function formatUtc(
   return format.format(new Date(date).setUTCHours(hour));
 }
 
+/** Portuguese writes months and weekdays in lower case, except at the start of a line. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createDateFormatter(
   localeTag: string,
   today: IsoDate,
@@ -61,10 +68,11 @@ export function createDateFormatter(
       const needsYear =
         date.slice(0, 4) !== today.slice(0, 4) &&
         Math.abs(countDaysBetween(today, date)) > UNAMBIGUOUS_DAY_COUNT;
-      return formatUtc(date, localeTag, {
+      const text = formatUtc(date, localeTag, {
         ...DATE_STYLES[style],
         ...(needsYear && { year: 'numeric' }),
       });
+      return style === 'full' ? capitalizeText(text) : text;
     },
     formatRelativeDate(date, style = 'short') {
       const dayOffset = countDaysBetween(today, date);
@@ -72,11 +80,12 @@ export function createDateFormatter(
       if (relativeKey) return t(relativeKey);
       const isInPastWeek = dayOffset < 0 && dayOffset > -DAYS_PER_WEEK;
       return isInPastWeek && style !== 'full'
-        ? formatter.formatWeekday(date)
+        ? capitalizeText(formatter.formatWeekday(date))
         : formatter.formatDate(date, style);
     },
     formatMonth: (month, style = 'long') =>
       formatUtc(getMonthStart(month), localeTag, MONTH_STYLES[style]),
+    formatMonthTitle: (month, style) => capitalizeText(formatter.formatMonth(month, style)),
     formatWeekday: (date, style = 'long') => formatUtc(date, localeTag, { weekday: style }),
     formatHour: hour => formatUtc(today, localeTag, { hour: 'numeric', minute: '2-digit' }, hour),
   };

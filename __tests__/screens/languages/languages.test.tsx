@@ -63,3 +63,12 @@ test('a chart axis abbreviates amounts in the language', async () => {
     '$1.2 हज़ार',
   );
 });
+
+test('a Portuguese month or weekday starts a heading with a capital', async () => {
+  await renderApp({ locale: { languageTags: ['pt-BR'] } });
+
+  await pressControl('Agenda', 'tab');
+
+  expect(screen.getByRole('heading', { name: 'Março de 2026' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Domingo, 15 de março' })).toBeOnTheScreen();
+});

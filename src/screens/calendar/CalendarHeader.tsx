@@ -27,11 +27,11 @@ export function CalendarHeader({
 }: CalendarHeaderProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { formatMonth } = useDateFormatter();
+  const { formatMonthTitle } = useDateFormatter();
   const { width, fontScale } = useWindowDimensions();
   const isCurrentMonth = month === getMonth(useToday());
   const monthStyle = width >= MIN_LONG_TITLE_WIDTH * fontScale ? 'longWithYear' : 'shortWithYear';
-  const title = formatMonth(month, monthStyle);
+  const title = formatMonthTitle(month, monthStyle);
   return (
     <ScreenHeader
       title={

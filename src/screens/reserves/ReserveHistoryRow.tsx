@@ -19,7 +19,7 @@ export const ReserveHistoryRow = memo(function ReserveHistoryRow({
 }: ReserveHistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useNumberFormatter();
-  const { formatMonth } = useDateFormatter();
+  const { formatMonthTitle } = useDateFormatter();
 
   if (item.type === 'release') return <ReleaseRow release={item.release} showDate />;
   if (item.type === 'adjustment') return <AdjustmentRow adjustment={item.adjustment} showDate />;
@@ -27,7 +27,7 @@ export const ReserveHistoryRow = memo(function ReserveHistoryRow({
     <ListRow
       icon="arrow-down-outline"
       iconColor={kind}
-      title={formatMonth(item.month, 'shortWithYear')}
+      title={formatMonthTitle(item.month, 'shortWithYear')}
       subtitle={t('reserves.history.paymentCount', { count: item.paymentCount })}
       value={formatMoney(item.amountMinor, { showPlusSign: true })}
       valueColor={kind}

@@ -22,7 +22,7 @@ export function StreamMonthsCard({
   const { t } = useTranslation();
 
   const { formatMoney } = useNumberFormatter();
-  const { formatMonth } = useDateFormatter();
+  const { formatMonthTitle } = useDateFormatter();
   const maxAmountMinor = Math.max(1, ...months.map(({ amountMinor }) => amountMinor));
   const firstPaidIndex = months.findIndex(({ paymentCount }) => paymentCount > 0);
   const shownMonths = months.slice(Math.max(0, firstPaidIndex)).reverse();
@@ -30,7 +30,7 @@ export function StreamMonthsCard({
   return (
     <Card style={tw`gap-3`}>
       {shownMonths.map(({ month, amountMinor }, index) => {
-        const label = formatMonth(month, 'longWithYear');
+        const label = formatMonthTitle(month, 'longWithYear');
         const value = formatMoney(amountMinor);
         return (
           <View
@@ -44,7 +44,11 @@ export function StreamMonthsCard({
               <AppText variant="detail" color="foregroundSecondary">
                 {label}
               </AppText>
-              <AppText variant="amount" color={amountMinor > 0 ? 'foreground' : 'foregroundMuted'}>
+              <AppText
+                variant="amount"
+                color={amountMinor > 0 ? 'foreground' : 'foregroundMuted'}
+                style={tw`ml-auto`}
+              >
                 {value}
               </AppText>
             </View>

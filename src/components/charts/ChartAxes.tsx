@@ -12,12 +12,18 @@ interface ChartAxesProps {
 
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 6.6;
+/** Characters of about half the usual width. `Mc` is a Devanagari vowel sign beside its letter. */
+const NARROW_CHARACTERS = /[\s.,ijl\p{Mc}]/gu;
+/** Signs above or below a letter, which add no width. */
+const NONSPACING_MARKS = /\p{Mn}/gu;
 const LABEL_SPACING = 10;
 const COLUMN_LABEL_OFFSET = 17;
 
 /** The width of an axis label with its spacing. SVG text cannot be measured before it is drawn. */
 export function estimateLabelWidth(label: string): number {
-  return label.length * CHARACTER_WIDTH + LABEL_SPACING;
+  const characterCount = label.replace(NONSPACING_MARKS, '').length;
+  const narrowCount = label.match(NARROW_CHARACTERS)?.length ?? 0;
+  return (characterCount - narrowCount / 2) * CHARACTER_WIDTH + LABEL_SPACING;
 }
 
 export function ChartAxes({ plot, ticks, formatColumnLabel }: ChartAxesProps): ReactElement {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import type { RecordStyle } from '../../theme/recordStyles';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
+import { getTitleBasis } from '../primitives/getTitleBasis';
 import { IconBadge } from '../primitives/IconBadge';
 import { Touchable } from '../primitives/Touchable';
 import { useIsLargeText } from '../primitives/useIsLargeText';
@@ -34,20 +35,31 @@ export function ProportionRow({
   onPress,
 }: ProportionRowProps): ReactElement {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => onPress()} style={tw`flex-row items-center gap-3 py-1`}>
       {!isLargeText && <IconBadge name={icon} color={iconColor} />}
       <View style={tw`flex-1 gap-1.5`}>
-        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-          <AppText variant="row" numberOfLines={isLargeText ? 4 : 2} style={tw`shrink`}>
+        <View style={tw`flex-row flex-wrap items-end gap-x-3`}>
+          <AppText
+            variant="row"
+            numberOfLines={isLargeText ? 4 : 3}
+            style={[tw`shrink grow`, { flexBasis: getTitleBasis(title, fontScale, true) }]}
+          >
             {title}
           </AppText>
-          <AppText variant="amount">{value}</AppText>
+          <AppText variant="amount" style={tw`ml-auto`}>
+            {value}
+          </AppText>
         </View>
         <View style={tw`h-1.5 justify-center rounded-full bg-outline`}>
           <View
-            style={[tw`h-1.5 rounded-full bg-${iconColor}`, { width: toPercentage(fraction) }]}
+            style={[
+              tw`h-1.5 rounded-full bg-${iconColor}`,
+              fraction > 0 && tw`min-w-1.5`,
+              { width: toPercentage(fraction) },
+            ]}
           />
           {referenceFraction !== undefined && (
             <View

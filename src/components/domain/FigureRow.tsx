@@ -18,6 +18,8 @@ export interface LabelledValue {
 
 /** Between the heights of one line of figures and of two, in points at the normal text size. */
 const MAX_LINE_HEIGHT = 66;
+/** In a list, a label wraps beside its value until less than this width, in points, is left for it. */
+const MIN_LABEL_WIDTH = 84;
 
 /** Small labelled figures side by side, or one to a line once they have not fitted. */
 export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): ReactElement {
@@ -27,6 +29,8 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
   const isCompact = useIsCompact();
   // It stays stacked, so that the card keeps its height while a chart's selection moves.
   const [isStacked, setIsStacked] = useState(false);
+  const isDense = isCompact && !isStacked;
+  const hasDotColumn = isStacked && figures.some(({ dotColor }) => dotColor);
 
   function detectWrapping({ nativeEvent }: LayoutChangeEvent): void {
     if (nativeEvent.layout.height > MAX_LINE_HEIGHT * Math.max(1, fontScale)) setIsStacked(true);
@@ -50,13 +54,24 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
                 : 'justify-center gap-0.5',
             )}
           >
-            <View style={tw`max-w-full flex-row items-center ${isCompact ? 'gap-1' : 'gap-1.5'}`}>
-              {dotColor && <View style={tw`h-2 w-2 rounded-full bg-${dotColor}`} />}
+            <View
+              style={[
+                tw`max-w-full flex-row items-center ${isDense ? 'gap-1' : 'gap-1.5'}`,
+                isStacked && { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale },
+              ]}
+            >
+              {(dotColor || hasDotColumn) && (
+                <View style={tw`h-2 w-2 rounded-full bg-${dotColor ?? 'transparent'}`} />
+              )}
               <AppText variant="caption" color="foregroundMuted" style={tw`shrink`}>
                 {label}
               </AppText>
             </View>
-            <AppText variant={isCompact && !isStacked ? 'link' : 'row'} color={valueColor}>
+            <AppText
+              variant={isDense ? 'link' : 'row'}
+              color={valueColor}
+              style={isStacked && tw`ml-auto`}
+            >
               {value}
             </AppText>
           </Container>

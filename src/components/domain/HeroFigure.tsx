@@ -19,7 +19,7 @@ const LINE_HEIGHT_RATIO = 1.2;
 /** A screen's dominant figure, shrunk to fit one line. */
 export function HeroFigure({ text, suffix, color }: HeroFigureProps): ReactElement {
   const { tw } = useTheme();
-  const style = useHeroTextStyle(text + suffix, RESERVED_WIDTH);
+  const style = useHeroTextStyle(text.length + suffix.length / 2, RESERVED_WIDTH);
   const lineHeight = Math.ceil(style.fontSize * LINE_HEIGHT_RATIO);
   // The suffix inherits its line height, because Android applies a nested one to the whole line.
   return (

@@ -43,9 +43,11 @@ export function AmountField({
   const inputColors = useInputColors(color);
   const { t } = useTranslation();
   const { currency, currencySymbol, formatMoney } = useNumberFormatter();
-  const digitsStyle = useHeroTextStyle(currencySymbol + value, RESERVED_WIDTH);
+  const digitsStyle = useHeroTextStyle(currencySymbol.length + value.length, RESERVED_WIDTH);
   const parsed = parseAmount(value, currency);
-  const echo = caption ?? (parsed.ok ? formatMoney(parsed.amountMinor) : ' ');
+  // The line keeps its height while there is no amount to echo.
+  const emptyEcho = isLabelHidden ? label : ' ';
+  const echo = caption ?? (parsed.ok ? formatMoney(parsed.amountMinor) : emptyEcho);
   useAnnouncement(error && `${t('validation.amount.title')}. ${error}`);
 
   return (

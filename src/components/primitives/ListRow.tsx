@@ -3,6 +3,7 @@ import { useWindowDimensions, View, type AccessibilityProps } from 'react-native
 import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
+import { getTitleBasis } from './getTitleBasis';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
@@ -28,20 +29,16 @@ export interface ListRowProps extends Pick<
   /** A separate control after the row's touch target, such as a switch. */
   control?: ReactNode;
   hasChevron?: boolean;
+  /** Leaves a chevron's width empty, so that the value lines up with those of rows that have one. */
+  hasChevronSpace?: boolean;
   onPress?: () => void;
 }
 
-const MIN_TITLE_WIDTH = 84;
-const AVERAGE_LETTER_WIDTH = 8.4;
 const TITLE_LINE_COUNT = 3;
 /** The points of the window's width that each part takes from the text. */
 const PART_WIDTHS = { padding: 74, icon: 42, control: 56, chevron: 26 };
-
-/** The value moves below the title when less than this width, in points, is left for the title. */
-function estimateTitleWidth(title: string): number {
-  const wordWidths = title.split(' ').map(word => word.length * AVERAGE_LETTER_WIDTH);
-  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
-}
+/** A longer value, such as an amount in millions, leaves no room for a subtitle beside it. */
+const MAX_INLINE_VALUE_LENGTH = 14;
 
 export function ListRow({
   title,
@@ -56,6 +53,7 @@ export function ListRow({
   accessory,
   control,
   hasChevron = false,
+  hasChevronSpace = hasChevron,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
@@ -68,11 +66,13 @@ export function ListRow({
     PART_WIDTHS.padding +
     (hasIcon ? PART_WIDTHS.icon : 0) +
     (control ? PART_WIDTHS.control : 0) +
-    (hasChevron ? PART_WIDTHS.chevron : 0);
+    (hasChevronSpace ? PART_WIDTHS.chevron : 0);
   // Large text gets twice the lines, so that it shows about as many words.
   const lineCountFactor = isLargeText ? 2 : 1;
-  // In a compact window the value shares a line only with the whole title, and the subtitle runs below both.
-  const titleWidth = isCompact && value ? 'auto' : estimateTitleWidth(title) * fontScale;
+  const isSubtitleBelow = isCompact || (value ?? '').length > MAX_INLINE_VALUE_LENGTH;
+  // A value with its caption is too wide to share a line with most titles, so it never does.
+  const hasValueLine = isSubtitleBelow && value !== undefined && valueCaption !== undefined;
+  const titleWidth = hasValueLine ? '100%' : getTitleBasis(title, fontScale, isSubtitleBelow);
   const subtitleText = subtitle ? (
     <AppText
       variant="caption"
@@ -102,11 +102,11 @@ export function ListRow({
             >
               {title}
             </AppText>
-            {!isCompact && subtitleText}
+            {!isSubtitleBelow && subtitleText}
           </View>
           {value !== undefined && (
             <View
-              style={tw`shrink ${isCompact ? 'flex-row flex-wrap items-baseline gap-x-1.5' : 'items-end'}`}
+              style={tw`shrink ${hasValueLine ? 'flex-row flex-wrap items-baseline gap-x-1.5' : 'ml-auto items-end'}`}
             >
               <AppText
                 variant={isCompact ? 'label' : 'amount'}
@@ -124,9 +124,13 @@ export function ListRow({
           )}
           {accessory}
         </View>
-        {isCompact && subtitleText}
+        {isSubtitleBelow && subtitleText}
       </View>
-      {hasChevron && <Icon name="chevron-forward" color="foregroundMuted" size={16} />}
+      {hasChevronSpace && (
+        <View style={tw`w-4`}>
+          {hasChevron && <Icon name="chevron-forward" color="foregroundMuted" size={16} />}
+        </View>
+      )}
     </>
   );
   return (

@@ -40,7 +40,7 @@ export function ProgressRing({
           )}
         </Svg>
       </View>
-      <AppText variant={size > 80 ? 'figure' : 'label'} maxFontSizeMultiplier={1.1}>
+      <AppText variant={size > 80 ? 'figure' : 'link'} maxFontSizeMultiplier={1.1}>
         {label}
       </AppText>
     </View>

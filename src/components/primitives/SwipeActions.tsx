@@ -30,7 +30,7 @@ export function SwipeActions({ actions, onSelect }: SwipeActionsProps): ReactEle
   const { tw } = useTheme();
   const width = getActionsWidth(actions, useWindowDimensions().fontScale);
   return (
-    <View aria-hidden style={[tw`absolute inset-y-0 right-0 flex-row`, { width }]}>
+    <View aria-hidden style={[tw`absolute inset-y-0 right-0 flex-row gap-1 py-1 pr-2`, { width }]}>
       {actions.map(action => (
         <Touchable
           key={action.label}
@@ -39,7 +39,7 @@ export function SwipeActions({ actions, onSelect }: SwipeActionsProps): ReactEle
             onSelect();
             action.onPress();
           }}
-          style={tw`flex-1 items-center justify-center gap-0.5 px-2 ${action.isDestructive ? 'bg-destructive' : 'bg-brand'}`}
+          style={tw`flex-1 items-center justify-center gap-0.5 rounded-2xl px-1 ${action.isDestructive ? 'bg-destructive' : 'bg-brand'}`}
         >
           <Icon name={action.icon} color="onBrand" />
           <AppText variant="tab" color="onBrand" maxFontSizeMultiplier={MAX_ACTION_SCALE}>

@@ -95,8 +95,8 @@ export const breakdown = {
     overspend: 'Runway stops at zero',
     emergencyGoal: 'Your goal',
     emergencyShare: 'Your share',
-    windowDays: 'Days that covers',
-    windowMonths: 'Months that covers',
+    windowDays: 'Days in the period',
+    windowMonths: 'Months in the period',
     spendingDays: 'Days of spending so far',
     projectionDays: 'Days ahead',
     payment: 'Payment',
@@ -127,6 +127,7 @@ export const breakdown = {
     dueBy: 'Due by {{date}}',
     range: '{{start}} – {{end}}',
   },
+  noResult: 'Nothing to divide by yet',
   rounding: { down: 'Rounded down', up: 'Rounded up', nearest: 'Rounded' },
   links: {
     balance: 'Check my balance',

@@ -99,6 +99,7 @@ export const breakdown: typeof en.breakdown = {
     dueBy: '{{date}} तक भरना है',
     range: '{{start}} – {{end}}',
   },
+  noResult: 'भाग देने के लिए अभी कुछ नहीं है',
   rounding: { down: 'नीचे राउंड किया', up: 'ऊपर राउंड किया', nearest: 'राउंड किया' },
   links: {
     balance: 'बैलेंस मिलाएँ',

@@ -66,7 +66,7 @@ export const breakdown: typeof en.breakdown = {
       description: 'O que esta fonte pagou a você, antes de imposto e reserva.',
     },
     takeHome: {
-      title: 'Fica com você',
+      title: 'Para você',
       description: 'O que sobra deste recebimento depois de imposto e reserva.',
     },
   },
@@ -129,6 +129,7 @@ export const breakdown: typeof en.breakdown = {
     dueBy: 'Até {{date}}',
     range: '{{start}} – {{end}}',
   },
+  noResult: 'Ainda não há por quanto dividir',
   rounding: { down: 'Arredondado para baixo', up: 'Arredondado para cima', nearest: 'Arredondado' },
   links: {
     balance: 'Conferir meu saldo',

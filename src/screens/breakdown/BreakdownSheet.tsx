@@ -8,6 +8,7 @@ import { ListRow } from '../../components/primitives/ListRow';
 import { Sheet } from '../../components/primitives/Sheet';
 import { useTermFormatter } from '../../hooks/breakdown/useTermFormatter';
 import type { Breakdown } from '../../modules/breakdown/types';
+import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { BreakdownLink } from './BreakdownLink';
 import { TERM_STYLES } from './termStyles';
@@ -17,6 +18,11 @@ interface BreakdownSheetProps {
   onOpenTerm: (breakdown: Breakdown) => void;
   onBack?: () => void;
   onDismiss: () => void;
+}
+
+function getResultColor(result: number | null): ColorName {
+  if (result === null) return 'foregroundMuted';
+  return result < 0 ? 'negative' : 'positive';
 }
 
 export function BreakdownSheet({
@@ -32,7 +38,9 @@ export function BreakdownSheet({
   const title = t(`breakdown.figures.${id}.title`);
   const resultText = formatQuantity(result, unit);
   const hasNestedTerms = terms.some(term => term.breakdown);
-  const resultColor = result !== null && result < 0 ? 'negative' : 'positive';
+  const resultColor = getResultColor(result);
+  const resultCaption =
+    result === null ? t('breakdown.noResult') : rounding && t(`breakdown.rounding.${rounding}`);
 
   return (
     <Sheet title={title} onBack={onBack} onDismiss={onDismiss}>
@@ -48,8 +56,7 @@ export function BreakdownSheet({
                 title={term.name ?? t(`breakdown.terms.${term.id}`)}
                 subtitle={formatCaption(term)}
                 value={formatOperand(term, index === 0)}
-                // The spacer stands in for a chevron, so that the values form one column.
-                accessory={hasNestedTerms && !nested && <View style={tw`w-4`} />}
+                hasChevronSpace={hasNestedTerms}
                 hasChevron={nested !== undefined}
                 onPress={nested && (() => onOpenTerm(nested))}
               />
@@ -65,13 +72,13 @@ export function BreakdownSheet({
       >
         <View style={tw`shrink`}>
           <AppText variant="row">= {title}</AppText>
-          {rounding && result !== null && (
+          {resultCaption && (
             <AppText variant="caption" color="foregroundSecondary">
-              {t(`breakdown.rounding.${rounding}`)}
+              {resultCaption}
             </AppText>
           )}
         </View>
-        <AppText variant="figure" color={resultColor}>
+        <AppText variant="figure" color={resultColor} style={tw`ml-auto`}>
           {resultText}
         </AppText>
       </View>

@@ -10,7 +10,7 @@ export function MoneyFlowTotals({ incomeMinor, outflowMinor }: MoneyFlow): React
   const { tw } = useTheme();
   const { formatMoney } = useNumberFormatter();
   return (
-    <View style={tw`shrink flex-row flex-wrap gap-x-2.5`}>
+    <View style={tw`ml-auto shrink flex-row flex-wrap justify-end gap-x-2.5`}>
       {incomeMinor > 0 && (
         <AppText variant="link" color="positive">
           {formatMoney(incomeMinor, { showPlusSign: true })}

@@ -29,19 +29,26 @@ export function SearchSummary({
   useAnnouncement(countText);
 
   return (
-    <View style={tw`min-h-11 flex-row flex-wrap items-center gap-x-3 border-b border-outline px-1`}>
+    <View
+      style={tw`min-h-11 flex-row flex-wrap content-center items-center gap-x-3 border-b border-outline px-1`}
+    >
       {filterName !== undefined && (
         <Touchable
           aria-label={t('activity.filter.remove', { name: filterName })}
           onPress={onRemoveFilter}
-          style={tw`-ml-1 max-w-full justify-center`}
+          style={tw`-ml-1 max-w-full justify-center py-1.5`}
         >
           <Badge icon="close" label={filterName} />
         </Touchable>
       )}
       {countText === undefined ? (
-        <View style={tw`min-w-24 grow py-2`}>
-          <ProgressBar label={t('activity.searching')} fraction={result.progress} />
+        <View style={tw`min-w-40 grow flex-row items-center gap-3 py-2`}>
+          <AppText aria-hidden variant="label">
+            {t('activity.searching')}
+          </AppText>
+          <View style={tw`flex-1`}>
+            <ProgressBar label={t('activity.searching')} fraction={result.progress} />
+          </View>
         </View>
       ) : (
         <View style={tw`shrink grow flex-row flex-wrap items-center justify-between gap-x-3 py-2`}>

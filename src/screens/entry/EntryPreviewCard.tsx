@@ -57,10 +57,14 @@ export function EntryPreviewCard({ id, form, isNew }: EntryPreviewCardProps): Re
         onPress={() => showBreakdown(safeToSpend)}
         style={tw`flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2`}
       >
-        <AppText variant="detail" color="foregroundMuted">
+        <AppText variant="detail" color="foregroundMuted" style={tw`shrink grow basis-24`}>
           {label}
         </AppText>
-        <AppText variant="row" color={safeToSpend.result < 0 ? 'negative' : 'foreground'}>
+        <AppText
+          variant="row"
+          color={safeToSpend.result < 0 ? 'negative' : 'foreground'}
+          style={tw`ml-auto`}
+        >
           {value}
         </AppText>
       </Touchable>

@@ -31,7 +31,7 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
   const { selected, chartProps } = useMonthSelection(months);
   const value = formatMoney(salary.result);
   const { fontScale } = useWindowDimensions();
-  const fittingSize = useHeroTextStyle(value, RESERVED_WIDTH).fontSize;
+  const fittingSize = useHeroTextStyle(value.length, RESERVED_WIDTH).fontSize;
   const fontSize = Math.min(FONT_SIZE * fontScale, fittingSize);
 
   const getBarColor = (month: IsoMonth): ColorName =>

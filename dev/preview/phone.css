@@ -12,8 +12,13 @@ body,
   flex-direction: column;
 }
 /* A phone draws no focus ring around a text field and no permanent scroll bars. */
-input {
+input,
+textarea {
   outline: none;
+}
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
 }
 * {
   scrollbar-width: none;

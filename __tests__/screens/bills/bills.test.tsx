@@ -114,7 +114,7 @@ test('editing a bill while it is due on February 28 keeps its anchor on day 31',
   );
 
   await pressControl(/Was due Feb 28/);
-  expectFigure('Next due date', 'February 28');
+  expectFigure('Next due date', 'Saturday, February 28');
   await typeText('Amount', '250');
   await pressControl('Save bill');
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MAX_AMOUNT_MINOR } from '../../../src/modules/records/limits';
 import { renderApp } from '../../support/renderApp';
 import { expectFigure, expectRow, pressControl, typeText } from '../../support/userActions';
 
@@ -38,6 +39,21 @@ test.each([
 
   expectFigure('Tax held', '$0.00');
   expectFigure('Safe to Spend', expectedSafeToSpend);
+});
+
+test('"All of it" is not offered for more than the form accepts', async () => {
+  await renderApp({
+    onboarding: { taxRateBps: 6_000 },
+    seed(account) {
+      account.savePayment(MAX_AMOUNT_MINOR);
+      account.savePayment(MAX_AMOUNT_MINOR);
+    },
+  });
+  await openTaxReserve();
+
+  await pressControl('I paid tax');
+
+  expect(screen.queryByText(/^All of it/)).toBeNull();
 });
 
 test('editing a release replaces it', async () => {

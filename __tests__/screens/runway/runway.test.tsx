@@ -29,6 +29,12 @@ describe('the runway figure', () => {
     expect(screen.getByText('No spending logged yet')).toBeOnTheScreen();
   });
 
+  it('says why its working has no result before any spending', async () => {
+    await openRunway();
+    await pressControl(/^Lasts until/);
+    expect(screen.getByText('Nothing to divide by yet')).toBeOnTheScreen();
+  });
+
   it('is an early estimate, with the pace so far, after three days of spending', async () => {
     await openRunway({
       onboarding: { openingBalanceMinor: 990_00 },
@@ -104,6 +110,13 @@ describe('a premium account', () => {
     await openRunway({ isPremium: true, seed: seedUnevenIncome });
     stepChartBack(/income against spending/);
     expectRow(/Groceries/, '$2,640.00 more than your usual $1,560.00');
+  });
+
+  it('sees the name of a category in its working', async () => {
+    await openRunway({ isPremium: true, seed: seedUnevenIncome });
+    stepChartBack(/income against spending/);
+    await pressControl(/Groceries/);
+    expectRow(/Groceries/, '−$4,200.00');
   });
 
   it('is told how much more history is needed', async () => {

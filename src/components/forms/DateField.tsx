@@ -29,7 +29,11 @@ export function DateField({
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { DatePicker } = useServices();
-  const dateText = useDateFormatter().formatRelativeDate(value, 'long');
+  // A weekday alone means a past day, which is unclear in a field that also takes future ones.
+  const dateText = useDateFormatter().formatRelativeDate(
+    value,
+    range.maximumDate ? 'long' : 'full',
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker(): void {

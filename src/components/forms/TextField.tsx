@@ -40,13 +40,13 @@ export function TextField({
         <TextInput
           ref={inputRef}
           aria-label={label}
-
           maxFontSizeMultiplier={2}
           {...inputColors}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[
             tw`min-h-12.5 min-w-0 flex-1 p-0 text-foreground`,
+            inputProps.multiline && tw`py-4`,
             { fontFamily: FONT_FAMILIES.regular, fontSize: 15 },
           ]}
           {...inputProps}

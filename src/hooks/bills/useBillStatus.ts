@@ -18,7 +18,7 @@ export function useBillStatus({ dueDate, expenses: [expense] }: BillOccurrence):
   const { formatDate } = useDateFormatter();
   const daysUntilDue = countDaysBetween(useToday(), dueDate);
 
-  if (expense) return { text: t('bills.status.paid', { date: formatDate(expense.date) }) };
+  if (expense) return { text: t('bills.status.paid', { date: formatDate(expense.date, 'short') }) };
   if (daysUntilDue > DUE_SOON_DAY_COUNT) return { text: formatDate(dueDate) };
   if (daysUntilDue > 1)
     return { text: t('bills.status.soon', { count: daysUntilDue }), color: 'tax' };

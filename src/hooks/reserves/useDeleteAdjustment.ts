@@ -20,7 +20,8 @@ export function useDeleteAdjustment(): (adjustment: Adjustment) => Promise<void>
     const isConfirmed = await confirmDeletion({
       name: t('entry.deleteName', {
         title: getAdjustmentTitle(adjustment, t),
-        amount: formatMoney(amountMinor, { showPlusSign: true }),
+        // Unsigned, as for an entry: a line can break between a sign and a currency symbol.
+        amount: formatMoney(Math.abs(amountMinor)),
       }),
       message: t(`reserves.adjustment.deleteMessage.${target === 'balance' ? target : 'reserve'}`, {
         date: formatDate(date),

@@ -55,7 +55,8 @@ export const bills = {
     sameAmount: 'Same amount',
     otherExpenses: 'Recent expenses',
     noExpensesTitle: 'No expense to pick',
-    noExpensesMessage: 'You have no recent expenses that are not already paying a bill.',
+    noExpensesMessage:
+      'No recent expense is free to pay this bill. Choose “Log it now” to add one.',
     done: '{{name}} marked as paid',
     missingTitle: 'Nothing to pay here',
     missingMessage: 'This bill has been paid or deleted.',

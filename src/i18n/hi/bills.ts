@@ -56,7 +56,7 @@ export const bills: typeof en.bills = {
     sameAmount: 'उतनी ही रकम',
     otherExpenses: 'हाल के खर्च',
     noExpensesTitle: 'चुनने के लिए कोई खर्च नहीं',
-    noExpensesMessage: 'हाल का ऐसा कोई खर्च नहीं है जो पहले से किसी बिल से न जुड़ा हो।',
+    noExpensesMessage: 'इस बिल से जोड़ने लायक हाल का कोई खर्च नहीं है। नया खर्च जोड़ने के लिए “अभी जोड़ें” चुनें।',
     done: 'बिल भर दिया: {{name}}',
     missingTitle: 'यहाँ कुछ नहीं भरना',
     missingMessage: 'यह बिल भरा जा चुका है या डिलीट हो गया है।',

@@ -47,7 +47,7 @@ export const runway: typeof en.runway = {
       'इसमें हर दिन {{amount}} का रोज़मर्रा खर्च और आपके बिल गिने गए हैं। बिल अपनी ड्यू डेट पर बिंदु से दिखते हैं।',
     outcomes: {
       constant: 'आपके पास {{amount}} बने रहेंगे, अभी गिनने के लिए और कोई बिल या खर्च नहीं है।',
-      minimum: 'सबसे कम पैसा {{date}} को रहेगा: {{amount}}।',
+      minimum: '{{date}} को सबसे कम, {{amount}} बचेंगे।',
       negativeToday: 'आज आपके पास {{amount}} कम हैं।',
       negative: 'पैसा {{date}} को खत्म हो जाएगा।',
       negativeUnlessPaid: 'आने वाले पेमेंट नहीं आए, तो पैसा {{date}} को खत्म हो जाएगा।',

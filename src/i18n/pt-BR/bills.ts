@@ -58,7 +58,8 @@ export const bills: typeof en.bills = {
     sameAmount: 'Mesmo valor',
     otherExpenses: 'Despesas recentes',
     noExpensesTitle: 'Nenhuma despesa para escolher',
-    noExpensesMessage: 'Você não tem despesas recentes que ainda não estejam ligadas a uma conta.',
+    noExpensesMessage:
+      'Nenhuma despesa recente está livre para pagar esta conta. Escolha “Lançar agora” para criar uma.',
     done: 'Conta paga: {{name}}',
     missingTitle: 'Nada a pagar aqui',
     missingMessage: 'Esta conta já foi paga ou excluída.',

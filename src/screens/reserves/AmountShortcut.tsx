@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../components/primitives/Chip';
 import { useNumberFormatter } from '../../hooks/app/useNumberFormatter';
+import { MAX_AMOUNT_MINOR } from '../../modules/records/limits';
 import type { TransferDirection } from '../../modules/reserves/transferLimits';
 import { useTheme } from '../../theme/theme';
 
@@ -21,7 +22,8 @@ export function AmountShortcut({
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatMoney, formatAmountInput } = useNumberFormatter();
-  if (!amountMinor) return null;
+  // A reserve can hold more than one record may move.
+  if (!amountMinor || amountMinor > MAX_AMOUNT_MINOR) return null;
   return (
     <View style={tw`items-center`}>
       <Chip

@@ -36,7 +36,8 @@ export function CategoryCard({ month }: { month: IsoMonth }): ReactElement {
 
   function describeAverage({ spentMinor, averageMinor }: CategoryComparison): string | undefined {
     if (averageMinor === null) return undefined;
-    return t(`runway.categories.${spentMinor > averageMinor ? 'aboveAverage' : 'average'}`, {
+    const isAboveAverage = averageMinor > 0 && spentMinor > averageMinor;
+    return t(`runway.categories.${isAboveAverage ? 'aboveAverage' : 'average'}`, {
       average: formatMoney(averageMinor),
       excess: formatMoney(spentMinor - averageMinor),
     });
@@ -53,16 +54,20 @@ export function CategoryCard({ month }: { month: IsoMonth }): ReactElement {
       </AppText>
       {visibleComparisons.map(comparison => {
         const { category, spentMinor, averageMinor, breakdown } = comparison;
+        const name = getCategoryName(category, t);
+        const terms = breakdown.terms.map(term =>
+          term.id === 'expenses' ? { ...term, name } : term,
+        );
         return (
           <ProportionRow
             key={category?.id ?? UNASSIGNED_KEY}
             {...getCategoryStyle(category)}
-            title={getCategoryName(category, t)}
+            title={name}
             value={formatMoney(spentMinor)}
             caption={describeAverage(comparison)}
             fraction={spentMinor / scaleMinor}
             referenceFraction={averageMinor === null ? undefined : averageMinor / scaleMinor}
-            onPress={() => showBreakdown(breakdown)}
+            onPress={() => showBreakdown({ ...breakdown, terms })}
           />
         );
       })}

@@ -63,14 +63,18 @@ test('a new code can be requested after the countdown', async () => {
   expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });
 
-test.each(['expiredCode', 'tooManyAttempts'])('%s offers a new code at once', async reason => {
-  const { auth } = await requestCode();
-  auth.failureReason = reason;
+test.each(['expiredCode', 'tooManyAttempts'])(
+  '%s offers only a new code, at once',
+  async reason => {
+    const { auth } = await requestCode();
+    auth.failureReason = reason;
 
-  await typeText('Sign-in code', '000000');
+    await typeText('Sign-in code', '000000');
 
-  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
-});
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
+  },
+);
 
 test('a second device restores the account and skips onboarding', async () => {
   const { server } = await createSignedInEnvironment({

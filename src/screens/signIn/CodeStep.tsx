@@ -28,8 +28,9 @@ export function CodeStep({
   const { email, resendAt } = sentCode;
   const { errorReason, pendingRequest } = signIn;
   const remainingSeconds = useCountdown(resendAt);
-  const isCodeUnusable = errorReason === 'expiredCode' || errorReason === 'tooManyAttempts';
-  const canResend = remainingSeconds === 0 || isCodeUnusable;
+  const isResending = pendingRequest === 'requestCode';
+  const isCodeUnusable =
+    isResending || errorReason === 'expiredCode' || errorReason === 'tooManyAttempts';
   useBackButton(signIn.returnToEmail);
 
   function changeCode(text: string): void {
@@ -43,27 +44,31 @@ export function CodeStep({
   const backButton = (
     <IconButton icon="chevron-back" label={t('common.back')} onPress={signIn.returnToEmail} />
   );
-  const footer = (
+  const resendButton = (
+    <Button
+      variant={isCodeUnusable ? 'primary' : 'text'}
+      label={t('signIn.resend')}
+      isLoading={isResending}
+      onPress={() => signIn.requestCode(email)}
+    />
+  );
+  const countdown = (
+    <View style={tw`min-h-11 justify-center`}>
+      <AppText color="foregroundMuted" style={tw`text-center`}>
+        {t('signIn.resendIn', { seconds: remainingSeconds })}
+      </AppText>
+    </View>
+  );
+  const footer = isCodeUnusable ? (
+    resendButton
+  ) : (
     <>
       <Button
         label={errorReason === 'timeout' ? t('common.tryAgain') : t('signIn.submit')}
         isLoading={pendingRequest === 'verifyCode'}
         onPress={() => signIn.verifyCode(email, code)}
       />
-      {canResend ? (
-        <Button
-          variant="text"
-          label={t('signIn.resend')}
-          isLoading={pendingRequest === 'requestCode'}
-          onPress={() => signIn.requestCode(email)}
-        />
-      ) : (
-        <View style={tw`min-h-11 justify-center`}>
-          <AppText color="foregroundMuted" style={tw`text-center`}>
-            {t('signIn.resendIn', { seconds: remainingSeconds })}
-          </AppText>
-        </View>
-      )}
+      {remainingSeconds === 0 ? resendButton : countdown}
     </>
   );
 

@@ -8,6 +8,7 @@ import { LEDGER_SHAPES } from '../largeLedger/ledgerShapes';
 import { seedLargeLedger } from '../largeLedger/seedLargeLedger';
 
 interface SandboxAccount {
+  email?: string;
   isPremium: boolean;
   fillStore(store: AccountStore, today: IsoDate, currency: string): void;
 }
@@ -46,7 +47,11 @@ export const SANDBOX_ACCOUNTS: Record<string, SandboxAccount> = {
     fillStore: (store, today) => store.commit(createDemoRecords('premium', today).writes),
   },
   overspent: { isPremium: false, fillStore: fillOverspentAccount },
-  extreme: { isPremium: true, fillStore: fillExtremeAccount },
+  extreme: {
+    email: 'maria.fernanda.albuquerque@studio.example.com',
+    isPremium: true,
+    fillStore: fillExtremeAccount,
+  },
   entries5000: createLargeAccount(5_000),
   entries50000: createLargeAccount(50_000),
 };

@@ -32,7 +32,7 @@ const account = SANDBOX_ACCOUNTS[parameters.get('account') ?? ''];
 
 if (account) {
   await environment.seedAccount({
-    email: 'you@example.com',
+    email: account.email ?? 'you@example.com',
     isPremium: account.isPremium,
     fillStore: store =>
       account.fillStore(

@@ -33,6 +33,7 @@ export function AccountGate(): ReactElement {
         title={t('app.rebuild.title')}
         message={t('app.rebuild.message')}
         fraction={rebuild.progress}
+        progressText={t('app.rebuild.progress', { percent: Math.round(rebuild.progress * 100) })}
       />
     );
   }

@@ -136,8 +136,14 @@ const accountData: SceneSequence = {
       tapControl('settings.plan.manage'),
       waitForText('settings.plan.storeFailure.title'),
     ],
-    'deleting-account': [
+    'smart-tax-no-rate': [
       tapControl('common.ok'),
+      tapControl('settings.smartTax.title'),
+      tapControl('settings.smartTax.toggle', 'switch'),
+      waitForText('settings.smartTax.explanation.noRate'),
+    ],
+    'deleting-account': [
+      goBack,
       changeSandbox(({ auth, device }) => {
         // The request stays pending until the next scene goes offline.
         auth.deleteAccount = () =>

@@ -32,6 +32,7 @@ export const app = {
   rebuild: {
     title: 'Checking your records',
     message: 'Your figures appear as soon as this is done.',
+    progress: '{{percent}}% done',
   },
   restore: {
     title: 'Bringing in your records',

@@ -33,6 +33,7 @@ export const app: typeof en.app = {
   rebuild: {
     title: 'Conferindo seus registros',
     message: 'Seus números aparecem assim que terminar.',
+    progress: '{{percent}}% concluído',
   },
   restore: {
     title: 'Trazendo seus registros',

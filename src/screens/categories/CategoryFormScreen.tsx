@@ -35,9 +35,9 @@ export function CategoryFormScreen({ route }: StackScreenProps<'CategoryForm'>):
       <Card aria-hidden style={tw`flex-row items-center gap-4`}>
         <IconBadge name={style.icon} color={style.iconColor} size={56} />
         <AppText
-          variant="figure"
+          variant="heading"
           color={previewName ? 'foreground' : 'foregroundMuted'}
-          numberOfLines={2}
+          numberOfLines={3}
           style={tw`flex-1`}
         >
           {previewName || t('categories.unnamed')}

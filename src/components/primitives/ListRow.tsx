@@ -29,6 +29,8 @@ export interface ListRowProps extends Pick<
   /** A separate control after the row's touch target, such as a switch. */
   control?: ReactNode;
   hasChevron?: boolean;
+  /** Replaces the chevron's glyph in a row that leads elsewhere, such as out of the app. */
+  chevronIcon?: IconName;
   /** Leaves a chevron's width empty, so that the value lines up with those of rows that have one. */
   hasChevronSpace?: boolean;
   onPress?: () => void;
@@ -53,6 +55,7 @@ export function ListRow({
   accessory,
   control,
   hasChevron = false,
+  chevronIcon = 'chevron-forward',
   hasChevronSpace = hasChevron,
   onPress,
   ...accessibilityProps
@@ -128,7 +131,7 @@ export function ListRow({
       </View>
       {hasChevronSpace && (
         <View style={tw`w-4`}>
-          {hasChevron && <Icon name="chevron-forward" color="foregroundMuted" size={16} />}
+          {hasChevron && <Icon name={chevronIcon} color="foregroundMuted" size={16} />}
         </View>
       )}
     </>

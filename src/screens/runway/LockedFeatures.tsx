@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { Icon } from '../../components/primitives/Icon';
 import { ListCard } from '../../components/primitives/ListCard';
 import { ListRow } from '../../components/primitives/ListRow';
 import { usePlanLimits } from '../../hooks/account/usePlan';
@@ -28,7 +27,8 @@ export function LockedFeatures(): ReactElement | null {
             {...FEATURE_STYLES[feature]}
             title={t(`runway.features.${feature}.title`)}
             subtitle={t(`runway.features.${feature}.description`)}
-            accessory={<Icon name="lock-closed" color="foregroundMuted" size={14} />}
+            hasChevron
+            chevronIcon="lock-closed"
             onPress={() => navigation.navigate('Paywall', { reason: feature })}
           />
         ))}

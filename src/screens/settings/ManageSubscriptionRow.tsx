@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/primitives/Icon';
 import { ListRow } from '../../components/primitives/ListRow';
 import { useManageSubscription } from '../../hooks/settings/useManageSubscription';
 
@@ -12,7 +11,8 @@ export function ManageSubscriptionRow(): ReactElement {
       iconColor="bill"
       title={t('settings.plan.manage')}
       subtitle={t('settings.plan.manageDetail')}
-      accessory={<Icon name="open-outline" color="foregroundMuted" size={16} />}
+      hasChevron
+      chevronIcon="open-outline"
       onPress={useManageSubscription()}
     />
   );

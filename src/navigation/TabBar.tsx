@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { memo, useCallback, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/primitives/Icon';
 import { Touchable } from '../components/primitives/Touchable';
@@ -15,6 +15,11 @@ import { TabBarScrim } from './TabBarScrim';
 import { TabButton } from './TabButton';
 
 const MIN_BOTTOM_MARGIN = 12;
+/** iOS has no trait for `tablist` or `tab`. VoiceOver reads the children of a `tabbar` as tabs. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
 
 /** The floating pill: two tabs on each side of the button that adds an entry. */
 export const TabBar = memo(function TabBar({
@@ -58,7 +63,7 @@ export const TabBar = memo(function TabBar({
           { boxShadow: `0 8px 24px ${colors.scrim}38` },
         ]}
       >
-        <View role="tablist" style={tw`flex-row px-1.5`}>
+        <View {...TAB_LIST_PROPS} style={tw`flex-row px-1.5`}>
           {tabs.slice(0, 2)}
           <View style={tw`w-15`} />
           {tabs.slice(2)}

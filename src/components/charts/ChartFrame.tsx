@@ -35,7 +35,6 @@ const PLOT_RIGHT_INSET = 5;
 const PLOT_BOTTOM = CHART_HEIGHT - 24;
 /** A drag selects once it has moved this far sideways; moving vertically first scrolls the screen. */
 const DRAG_THRESHOLD = 10;
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Axes and selection. A tap or a drag selects a column, and a screen reader steps through them. */
 export function ChartFrame({
@@ -96,7 +95,11 @@ export function ChartFrame({
           aria-valuemax={pointCount - 1}
           aria-valuenow={selectedIndex}
           aria-valuetext={selectionText}
-          accessibilityActions={STEP_ACTIONS}
+          // VoiceOver also lists these by label, or else by their English name.
+          accessibilityActions={[
+            { name: 'increment', label: t('common.next') },
+            { name: 'decrement', label: t('common.previous') },
+          ]}
           onAccessibilityAction={stepSelection}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           style={{ height: CHART_HEIGHT }}

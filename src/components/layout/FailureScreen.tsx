@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useTheme } from '../../theme/theme';
 import { EmptyState } from '../primitives/EmptyState';
 import type { IconName } from '../primitives/Icon';
@@ -17,6 +18,7 @@ export function FailureScreen({
   ...stateProps
 }: FailureScreenProps): ReactElement {
   const { tw } = useTheme();
+  useAnnouncement(stateProps.title);
   return (
     <ScrollScreen>
       <View role="alert" style={tw`grow justify-center`}>

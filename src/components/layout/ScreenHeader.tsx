@@ -16,6 +16,9 @@ interface ScreenHeaderProps {
 const MAX_LARGE_TITLE_LENGTH = 24;
 /** The header is pinned, so its text is capped to leave room for the content. */
 const MAX_FONT_SCALE = 1.4;
+/** The points of the window's width that the padding, and a button with its gap, take from the title. */
+const PADDING_WIDTH = 40;
+const BUTTON_WIDTH = 56;
 
 export function ScreenHeader({
   title,
@@ -25,6 +28,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { tw } = useTheme();
   const titleVariant = useIsCompact() && leading ? 'figure' : 'title';
+  const buttonCount = [leading, trailing].filter(Boolean).length;
   return (
     <View style={tw`min-h-15 flex-row items-center gap-3 px-5 pb-3`}>
       {leading}
@@ -39,6 +43,7 @@ export function ScreenHeader({
             role="heading"
             variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : titleVariant}
             numberOfLines={2}
+            reservedWidth={PADDING_WIDTH + buttonCount * BUTTON_WIDTH}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}

@@ -28,8 +28,11 @@ export function AppText({
   const { colors } = useTheme();
   const textStyle = useContext(TextStylesContext)[variant];
   // Not `useWindowDimensions`, which would add a subscription for every text on the screen.
-  const lineWidth = Dimensions.get('window').width - reservedWidth;
-  const maxFontScale = getMaxFontScale(textProps.children, textStyle.fontSize, lineWidth);
+  const { width, fontScale } = Dimensions.get('window');
+  const maxFontScale =
+    fontScale > 1
+      ? getMaxFontScale(textProps.children, textStyle.fontSize, width - reservedWidth)
+      : Infinity;
   return (
     <Text
       maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, maxFontScale)}

@@ -28,7 +28,12 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
         <View
           style={tw`w-full max-w-80 shrink rounded-sheet border border-outline bg-cardBackground`}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`gap-2 p-5`}>
+          {/* The key starts a follow-up dialog at its top. */}
+          <ScrollView
+            key={title}
+            alwaysBounceVertical={false}
+            contentContainerStyle={tw`gap-2 p-5`}
+          >
             <AppText role="heading" variant="figure">
               {title}
             </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useChangeAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useOverlayQueue } from '../../hooks/overlays/useOverlayQueue';
 
 interface OverlayProps {
@@ -21,6 +22,8 @@ export function Overlay({
   onBack = onDismiss,
   children,
 }: OverlayProps): ReactElement | null {
+  // A follow-up dialog or a nested breakdown reuses the modal, so the system announces nothing.
+  useChangeAnnouncement(label);
   if (!useOverlayQueue(onDismiss)) return null;
   return (
     <Modal

@@ -3,8 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,7 +32,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       {...props}
       opacity={0.6}
       style={[props.style, tw`bg-scrim`]}
+      // TalkBack stops at any labelled view, and the library's defaults are in English.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />
@@ -45,7 +50,13 @@ export function Sheet({ title, onDismiss, onBack, children }: SheetProps): React
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
+
+  // A new title is a new page of the same sheet, which starts at its top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
 
   return (
     <Overlay
@@ -69,6 +80,7 @@ export function Sheet({ title, onDismiss, onBack, children }: SheetProps): React
           onClose={onDismiss}
         >
           <BottomSheetScrollView
+            ref={scrollRef}
             contentContainerStyle={[tw`gap-2 px-5 pt-2.5`, { paddingBottom: insets.bottom + 20 }]}
           >
             <View style={tw`h-1 w-9 self-center rounded-full bg-foregroundMuted/60`} />

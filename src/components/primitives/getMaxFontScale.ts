@@ -1,18 +1,24 @@
 import type { ReactNode } from 'react';
 
-/** A generous mean advance of a letter or digit, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
+/** Generous advances in Inter Bold, as fractions of the font size. */
+const NARROW_CHARACTER_WIDTH = 0.35;
+const CHARACTER_WIDTH = 0.66;
+const NARROW_CHARACTERS = /[.,:fijlrt\u00a0]/g;
 /** An amount contains only no-break spaces and a true minus sign, so it counts as one word. */
 const LINE_BREAK_OPPORTUNITY = /[ \n-]/;
 
-function getLongestWordLength(content: ReactNode): number {
-  if (Array.isArray(content)) return Math.max(0, ...content.map(getLongestWordLength));
+function estimateWordWidth(word: string): number {
+  const narrowCount = word.match(NARROW_CHARACTERS)?.length ?? 0;
+  return narrowCount * NARROW_CHARACTER_WIDTH + (word.length - narrowCount) * CHARACTER_WIDTH;
+}
+
+function estimateMaxWordWidth(content: ReactNode): number {
+  if (Array.isArray(content)) return Math.max(0, ...content.map(estimateMaxWordWidth));
   if (typeof content !== 'string') return 0;
-  return Math.max(...content.split(LINE_BREAK_OPPORTUNITY).map(word => word.length));
+  return Math.max(...content.split(LINE_BREAK_OPPORTUNITY).map(estimateWordWidth));
 }
 
 /** The largest scale, of at least 1, at which each word of `content` fits in `lineWidth` points. */
 export function getMaxFontScale(content: ReactNode, fontSize: number, lineWidth: number): number {
-  const wordWidth = getLongestWordLength(content) * fontSize * CHARACTER_WIDTH_RATIO;
-  return Math.max(1, lineWidth / wordWidth);
+  return Math.max(1, lineWidth / (estimateMaxWordWidth(content) * fontSize));
 }

@@ -10,6 +10,8 @@ export const common = {
   ok: 'OK',
   tryAgain: 'Try again',
   loading: 'Loading',
+  next: 'Next',
+  previous: 'Previous',
   showMore: 'Show more',
   clear: 'Clear',
   today: 'Today',

@@ -12,6 +12,8 @@ export const common: typeof en.common = {
   ok: 'ठीक है',
   tryAgain: 'फिर कोशिश करें',
   loading: 'लोड हो रहा है',
+  next: 'अगला',
+  previous: 'पिछला',
   showMore: 'और दिखाएँ',
   clear: 'साफ़ करें',
   today: 'आज',

@@ -12,6 +12,8 @@ export const common: typeof en.common = {
   ok: 'OK',
   tryAgain: 'Tentar de novo',
   loading: 'Carregando',
+  next: 'Próximo',
+  previous: 'Anterior',
   showMore: 'Mostrar mais',
   clear: 'Limpar',
   today: 'Hoje',

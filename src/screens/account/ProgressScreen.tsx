@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/primitives/EmptyState';
 import type { IconName } from '../../components/primitives/Icon';
 import { ProgressBar } from '../../components/primitives/ProgressBar';
 import { Skeleton } from '../../components/primitives/Skeleton';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useTheme } from '../../theme/theme';
 
 interface ProgressScreenProps {
@@ -24,12 +25,18 @@ export function ProgressScreen({
   ...stateProps
 }: ProgressScreenProps): ReactElement {
   const { tw } = useTheme();
+  useAnnouncement(stateProps.title);
   return (
     <ScrollScreen>
       <View style={tw`mt-15 gap-3`}>
         <EmptyState {...stateProps}>
           <ProgressBar label={stateProps.title} fraction={fraction} />
-          <AppText variant="detail" color="foregroundMuted" style={tw`mt-1 text-center`}>
+          <AppText
+            aria-hidden={!progressText}
+            variant="detail"
+            color="foregroundMuted"
+            style={tw`mt-1 text-center`}
+          >
             {progressText ?? ' '}
           </AppText>
         </EmptyState>

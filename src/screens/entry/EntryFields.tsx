@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CategoryField } from '../../components/forms/CategoryField';
 import { DateField } from '../../components/forms/DateField';
 import { StreamField } from '../../components/forms/StreamField';
@@ -17,6 +17,9 @@ import { EntryNoteField } from './EntryNoteField';
 import { EntryNotices } from './EntryNotices';
 import { EntryPreviewCard } from './EntryPreviewCard';
 
+/** Hours and date share a line only if each gets this width, in points at the normal text size. */
+const MIN_FIELD_WIDTH = 128;
+
 interface EntryFieldsProps {
   id: string;
   stored: Entry | undefined;
@@ -29,6 +32,8 @@ export const EntryFields = memo(function EntryFields({
   form,
 }: EntryFieldsProps): ReactElement {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const halfWidthStyle = [tw`shrink grow`, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   const { t } = useTranslation();
   const today = useToday();
   const { control } = form;
@@ -54,11 +59,11 @@ export const EntryFields = memo(function EntryFields({
       )}
       <View style={tw`flex-row flex-wrap gap-3`}>
         {hourly.hasHoursField && (
-          <View style={tw`grow basis-32`}>
+          <View style={halfWidthStyle}>
             <EntryHoursField control={control} onChangeText={hourly.changeHours} />
           </View>
         )}
-        <View style={tw`grow basis-32`}>
+        <View style={halfWidthStyle}>
           <DateField
             label={t('common.date')}
             maximumDate={today}

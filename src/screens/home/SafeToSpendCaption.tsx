@@ -35,7 +35,7 @@ export function SafeToSpendCaption({ figures }: { figures: HomeFigures }): React
           {isOpeningBalance
             ? t('home.openingBalance')
             : t('home.ofBalance', { balance: formatMoney(balance.result) })}
-          {runway.result !== null && ' ·'}
+          {runway.result !== null && '\u00a0·'}
         </AppText>
       </Touchable>
       {runway.result !== null && (

@@ -11,6 +11,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { AppText } from '../../components/primitives/AppText';
 import { Button } from '../../components/primitives/Button';
+import { useChangeAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useBackButton } from '../../hooks/app/useBackButton';
 import { useOnboarding } from '../../hooks/onboarding/useOnboarding';
 import { useTheme } from '../../theme/theme';
@@ -29,13 +30,15 @@ export function OnboardingSteps({
   const { t } = useTranslation();
   const onboarding = useOnboarding(currency);
   const { step } = onboarding;
+  const title = t(`onboarding.${step}.title`);
+  useChangeAnnouncement(title);
   useBackButton(step === 'currency' ? undefined : onboarding.goBack);
 
   const header = <StepHeader step={step} onBack={onboarding.goBack} />;
   const introduction = (
     <View style={tw`mt-2 gap-2`}>
       <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
-        {t(`onboarding.${step}.title`)}
+        {title}
       </AppText>
       <AppText color="foregroundSecondary">{t(`onboarding.${step}.intro`)}</AppText>
     </View>

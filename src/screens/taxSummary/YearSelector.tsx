@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/primitives/AppText';
 import { IconButton } from '../../components/primitives/IconButton';
+import { useChangeAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import type { TaxYearView } from '../../hooks/taxSummary/useTaxYear';
 import { getMonth } from '../../modules/dates/months';
@@ -15,12 +16,14 @@ export function YearSelector({ taxYear }: { taxYear: TaxYearView }): ReactElemen
   const { startDate, endDate } = taxYear.summary;
   const [startYear, endYear] = [startDate.slice(0, 4), endDate.slice(0, 4)];
   const yearText = startYear === endYear ? startYear : `${startYear}–${endYear.slice(2)}`;
+  const title = taxYear.isCurrent ? t('taxSummary.currentYear', { year: yearText }) : yearText;
+  useChangeAnnouncement(title);
 
   return (
     <View style={tw`flex-row items-center gap-2`}>
-      <View accessible aria-live="polite" style={tw`flex-1`}>
+      <View style={tw`flex-1`}>
         <AppText role="heading" variant="figure">
-          {taxYear.isCurrent ? t('taxSummary.currentYear', { year: yearText }) : yearText}
+          {title}
         </AppText>
         <AppText variant="caption" color="foregroundMuted">
           {t('breakdown.periods.range', {

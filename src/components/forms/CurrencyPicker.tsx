@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/app/useIsKeyboardVisible';
@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/app/useServices';
 import { getCurrencyName } from '../../i18n/currencyNames';
 import { searchCurrencies } from '../../modules/money/currencies';
 import { useTheme } from '../../theme/theme';
+import { LIST_BATCH_PROPS } from '../layout/listBatchProps';
 import { EmptyState } from '../primitives/EmptyState';
 import { OptionRow } from '../primitives/OptionRow';
 import { SearchField } from './SearchField';
@@ -17,6 +18,24 @@ interface CurrencyPickerProps {
   header?: ReactElement;
 }
 
+interface CurrencyRowProps {
+  code: string;
+  isSelected: boolean;
+  onSelect: (code: string) => void;
+}
+
+const CurrencyRow = memo(function CurrencyRow({
+  code,
+  isSelected,
+  onSelect,
+}: CurrencyRowProps): ReactElement {
+  const { i18n } = useTranslation();
+  const label = getCurrencyName(code, i18n.language);
+  return (
+    <OptionRow code={code} label={label} isSelected={isSelected} onPress={() => onSelect(code)} />
+  );
+});
+
 /** A searchable list that starts with the current currency and the device's own. It fills its screen. */
 export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps): ReactElement {
   const { tw } = useTheme();
@@ -26,20 +45,25 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
   const [query, setQuery] = useState('');
   const [preferredCodes] = useState(() => [...new Set([value, ...locale.currencies])]);
 
-  const getDisplayName = (code: string): string => getCurrencyName(code, i18n.language);
+  // The field responds first, and the list follows in a background render.
+  const deferredQuery = useDeferredValue(query);
+  const codes = useMemo(
+    () =>
+      searchCurrencies(deferredQuery, {
+        preferredCodes,
+        getDisplayName: code => getCurrencyName(code, i18n.language),
+      }),
+    [deferredQuery, preferredCodes, i18n.language],
+  );
 
   return (
     <FlatList
-      data={searchCurrencies(query, { preferredCodes, getDisplayName })}
+      data={codes}
       keyExtractor={code => code}
       renderItem={({ item }) => (
-        <OptionRow
-          code={item}
-          label={getDisplayName(item)}
-          isSelected={item === value}
-          onPress={() => onChange(item)}
-        />
+        <CurrencyRow code={item} isSelected={item === value} onSelect={onChange} />
       )}
+      {...LIST_BATCH_PROPS}
       keyboardShouldPersistTaps="handled"
       // On Android a clipped search field would lose focus when the keyboard shortens the list.
       removeClippedSubviews={false}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { usePreference } from '../../hooks/app/usePreferences';
 import { useServices } from '../../hooks/app/useServices';
@@ -7,7 +7,8 @@ import { ColorSchemeContext } from '../../theme/theme';
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const appearance = usePreference('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  // A new scheme re-renders every mounted screen, so it does that in the background.
+  const scheme = useDeferredValue(appearance === 'system' ? systemScheme : appearance);
   const { systemAppearance } = useServices();
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { CardRow } from '../primitives/CardRow';
+import { LIST_BATCH_PROPS } from './listBatchProps';
 import { useBottomPadding } from './useBottomPadding';
 
 interface VirtualizedListCardProps<Item> {
@@ -34,6 +35,7 @@ export function VirtualizedListCard<Item extends { id: string }>({
     <FlatList
       data={items}
       renderItem={renderItem}
+      {...LIST_BATCH_PROPS}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[tw`px-5`, { paddingBottom }]}
       ListHeaderComponent={header ? <View style={tw`gap-3 pb-3`}>{header}</View> : null}

@@ -45,12 +45,15 @@ export function useCalendar(): Calendar {
     selectedDay,
     selectDate: useCallback(date => setSelection({ month: getMonth(date), date }), []),
     // Another month changes every cell, so it renders in the background.
-    moveMonth: monthCount =>
-      startTransition(() =>
-        setSelection(previous => ({
-          month: addMonths(previous.month ?? getMonth(today), monthCount),
-        })),
-      ),
-    showToday: () => startTransition(() => setSelection({})),
+    moveMonth: useCallback(
+      monthCount =>
+        startTransition(() =>
+          setSelection(previous => ({
+            month: addMonths(previous.month ?? getMonth(today), monthCount),
+          })),
+        ),
+      [today],
+    ),
+    showToday: useCallback(() => startTransition(() => setSelection({})), []),
   };
 }

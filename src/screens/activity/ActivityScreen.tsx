@@ -1,12 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { IconButton } from '../../components/primitives/IconButton';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
+import { useTrailingValue } from '../../hooks/app/useTrailingValue';
 import { useAddStream } from '../../hooks/streams/useAddStream';
 import type { TabRoutes } from '../../navigation/routes';
 import { useTheme } from '../../theme/theme';
@@ -25,14 +26,22 @@ export function ActivityScreen({
   const navigation = useNavigation();
   const addStream = useAddStream();
   const { segment = 'entries', streamId } = route.params ?? {};
-  const { content, addRecord } = {
-    entries: {
-      content: <EntriesSegment key={streamId} streamId={streamId} />,
-      addRecord: () => navigation.navigate('EntryForm', {}),
-    },
-    streams: { content: <StreamsSegment />, addRecord: addStream },
-    bills: { content: <BillsSegment />, addRecord: () => navigation.navigate('BillForm', {}) },
+  const addRecord = {
+    entries: () => navigation.navigate('EntryForm', {}),
+    streams: addStream,
+    bills: () => navigation.navigate('BillForm', {}),
   }[segment];
+  const content = useMemo(
+    () =>
+      ({
+        entries: <EntriesSegment key={streamId} streamId={streamId} />,
+        streams: <StreamsSegment />,
+        bills: <BillsSegment />,
+      })[segment],
+    [segment, streamId],
+  );
+  // The control responds first, and the previous segment stays until the next has rendered.
+  const shownContent = useTrailingValue<ReactElement | null>(content, null);
 
   return (
     <Screen>
@@ -50,7 +59,7 @@ export function ActivityScreen({
           onChange={value => tabNavigation.setParams({ segment: value, streamId: undefined })}
         />
       </View>
-      {content}
+      {shownContent}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -20,7 +20,7 @@ interface CalendarHeaderProps {
 /** In a narrower window, the longest month names do not fit beside the arrows. */
 const MIN_LONG_TITLE_WIDTH = 375;
 
-export function CalendarHeader({
+export const CalendarHeader = memo(function CalendarHeader({
   month,
   onMoveMonth,
   onShowToday,
@@ -58,4 +58,4 @@ export function CalendarHeader({
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/primitives/AppText';
@@ -14,7 +14,11 @@ import { DayMarkIcon } from './DayMarkIcon';
 const COMMON_MARKS: readonly DayMark[] = ['payday', 'spending', 'bill'];
 
 /** The common marks, and any other that `days` use. Screen readers get the days' labels instead. */
-export function Legend({ days }: { days: readonly CalendarDay[] }): ReactElement {
+export const Legend = memo(function Legend({
+  days,
+}: {
+  days: readonly CalendarDay[];
+}): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const shownMarks = new Set([...COMMON_MARKS, ...days.flatMap(listDayMarks)]);
@@ -30,4 +34,4 @@ export function Legend({ days }: { days: readonly CalendarDay[] }): ReactElement
       ))}
     </View>
   );
-}
+});

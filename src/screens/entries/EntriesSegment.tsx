@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
-import { DeferredContent } from '../../components/layout/DeferredContent';
 import { IconButton } from '../../components/primitives/IconButton';
 import { isSameFilter, useFilterOptions } from '../../hooks/entries/useFilterOptions';
 import { useHistoryList } from '../../hooks/entries/useHistoryList';
@@ -74,9 +73,7 @@ export function EntriesSegment({ streamId }: { streamId?: string }): ReactElemen
           />
         )}
       </View>
-      <DeferredContent>
-        <HistoryListView list={list} onClearSearch={clearSearch} />
-      </DeferredContent>
+      <HistoryListView list={list} onClearSearch={clearSearch} />
       {isSheetOpen && (
         <FilterSheet
           options={options}

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { LIST_BATCH_PROPS } from '../../components/layout/listBatchProps';
 import { SyncRefreshControl } from '../../components/layout/SyncRefreshControl';
 import { useBottomPadding } from '../../components/layout/useBottomPadding';
 import type { HistoryList } from '../../hooks/entries/useHistoryList';
@@ -13,13 +14,6 @@ interface HistoryListViewProps {
   list: HistoryList;
   onClearSearch: () => void;
 }
-
-/** In screen heights. The default of 21 would keep about 200 rows mounted. */
-const WINDOW_SIZE = 5;
-/** Rows mounted in one task while scrolling. The default of 10 takes several frames. */
-const BATCH_ROW_COUNT = 3;
-/** One frame. With the default of 50, such small batches would fall behind a fling. */
-const BATCH_INTERVAL_MS = 16;
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   if (item.type !== 'day') return <HistoryRow item={item} />;
@@ -40,9 +34,7 @@ export const HistoryListView = memo(function HistoryListView({
       key={JSON.stringify(list.criteria)}
       data={list.items}
       renderItem={renderItem}
-      windowSize={WINDOW_SIZE}
-      maxToRenderPerBatch={BATCH_ROW_COUNT}
-      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
+      {...LIST_BATCH_PROPS}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ import {
   launchApp,
   renderApp,
 } from '../../support/renderApp';
-import { logEntry, pressControl } from '../../support/userActions';
+import { logEntry, pressControl, typeText } from '../../support/userActions';
 
 const announceOnIos = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
 
@@ -36,6 +36,25 @@ test('an invalid amount is announced', async () => {
   await renderApp();
   await logEntry('expense', '');
   expect(listAnnouncements()).toEqual([expect.stringMatching(/^Check the amount\./)]);
+});
+
+test('an invalid amount repeats its error when it is focused', async () => {
+  await renderApp();
+  await logEntry('expense', '');
+  expect(screen.getByLabelText('Amount')).toHaveProp('accessibilityHint', 'Type an amount.');
+});
+
+test('an invalid text field repeats its error when it is focused', async () => {
+  await launchApp(createEnvironment());
+  await pressControl('Email me a code');
+  expect(screen.getByLabelText('Email')).toHaveProp('accessibilityHint', listAnnouncements()[0]);
+});
+
+test('the request for a sign-in code is announced', async () => {
+  await launchApp(createEnvironment());
+  await typeText('Email', EMAIL);
+  await pressControl('Email me a code');
+  expect(listAnnouncements()).toEqual(['Check your email']);
 });
 
 test('opening a sheet leaves the announcement to the system', async () => {

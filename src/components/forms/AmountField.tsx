@@ -82,10 +82,10 @@ export function AmountField({
           <TextInput
             ref={inputRef}
             aria-label={label}
+            accessibilityHint={error}
             allowFontScaling={false}
             autoFocus={autoFocus}
             inputMode="decimal"
-
             placeholder={PLACEHOLDER}
             {...inputColors}
             value={value}
@@ -108,7 +108,12 @@ export function AmountField({
           </AppText>
         </View>
       ) : (
-        <AppText variant="detail" color="foregroundMuted" style={tw`text-center`}>
+        <AppText
+          aria-hidden={echo.trim() === ''}
+          variant="detail"
+          color="foregroundMuted"
+          style={tw`text-center`}
+        >
           {echo}
         </AppText>
       )}

@@ -40,6 +40,7 @@ export function TextField({
         <TextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={error}
           maxFontSizeMultiplier={2}
           {...inputColors}
           onFocus={() => setIsFocused(true)}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
@@ -12,9 +12,13 @@ interface DialogProps {
   children: ReactNode;
 }
 
+/** In points at the normal text size. */
+const MAX_WIDTH = 320;
+
 /** A modal card that is open while it is mounted. */
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Overlay label={title} onDismiss={onDismiss}>
@@ -26,7 +30,10 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           style={tw`absolute inset-0 bg-scrim/60`}
         />
         <View
-          style={tw`w-full max-w-80 shrink rounded-sheet border border-outline bg-cardBackground`}
+          style={[
+            tw`w-full shrink rounded-sheet border border-outline bg-cardBackground`,
+            { maxWidth: MAX_WIDTH * Math.max(1, fontScale) },
+          ]}
         >
           {/* The key starts a follow-up dialog at its top. */}
           <ScrollView

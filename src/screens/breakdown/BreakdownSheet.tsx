@@ -68,6 +68,7 @@ export function BreakdownSheet({
         accessible
         role="group"
         aria-label={t('breakdown.result', { figure: title, value: resultText })}
+        accessibilityHint={resultCaption}
         style={tw`flex-row flex-wrap items-center justify-between gap-x-3 rounded-2xl bg-${resultColor}/10 p-4`}
       >
         <View style={tw`shrink`}>

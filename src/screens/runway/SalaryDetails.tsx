@@ -57,6 +57,7 @@ export function SalaryDetails({ result }: { result: SustainableSalary }): ReactE
           label: t('runway.features.sustainableSalary.title'),
           value,
         })}
+        accessibilityHint={t('runway.salary.caption')}
         onPress={() => showBreakdown(salary)}
       >
         <AppText

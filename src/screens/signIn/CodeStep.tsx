@@ -7,6 +7,7 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { AppText } from '../../components/primitives/AppText';
 import { Button } from '../../components/primitives/Button';
 import { IconButton } from '../../components/primitives/IconButton';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useBackButton } from '../../hooks/app/useBackButton';
 import { useCountdown } from '../../hooks/signIn/useCountdown';
 import type { SentCode, SignIn } from '../../hooks/signIn/useSignIn';
@@ -32,6 +33,8 @@ export function CodeStep({
   const isCodeUnusable =
     isResending || errorReason === 'expiredCode' || errorReason === 'tooManyAttempts';
   useBackButton(signIn.returnToEmail);
+  // The code field takes the focus, so a screen reader would skip the heading.
+  useAnnouncement(t('signIn.codeTitle'));
 
   function changeCode(text: string): void {
     const digits = extractCodeDigits(text);

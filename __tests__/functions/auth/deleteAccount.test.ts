@@ -81,3 +81,11 @@ test('a signed-out caller is refused', async () => {
     code: 'unauthenticated',
   });
 });
+
+test("it removes the account's receipt counter", async () => {
+  const caller = await createFullAccount();
+  const counter = admin.firestore.doc(`rateLimits/receipts-${caller.uid}`);
+  await counter.set({ requestCount: 1 });
+  await setUpAuthFunctions().deleteAccount(caller);
+  expect((await counter.get()).exists).toBe(false);
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FirebaseAuthError, type Auth, type UserRecord } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
-import { retryOnConflict } from './retryOnConflict';
+import { retryOnConflict } from '../retryOnConflict';
 
 export interface AccountContext {
   auth: Auth;

@@ -1,8 +1,10 @@
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { deletePurchases } from '../billing/purchases';
+import { getReceiptQuota } from '../billing/receiptQuota';
+import { deleteCounters } from '../quotas';
 import { hasAuthErrorCode, type AccountContext } from './accounts';
 import type { SignInContext } from './context';
-import { deleteEmailCounters } from './rateLimits';
+import { listCodeQuotas } from './rateLimits';
 import { deleteCode } from './signInCodes';
 
 /** Every step is idempotent, and the Auth user goes last so that the caller can retry. */
@@ -19,10 +21,11 @@ export async function handleDeleteAccount(
   await userReference.delete();
   await context.firestore.recursiveDelete(userReference);
   await deletePurchases(context.firestore, uid);
+  await deleteCounters(context.firestore, [getReceiptQuota(uid)]);
 
   if (token.email && token.email_verified) {
     await deleteCode(context, token.email);
-    await deleteEmailCounters(context, token.email);
+    await deleteCounters(context.firestore, listCodeQuotas(context, 'email', token.email));
   }
 
   try {

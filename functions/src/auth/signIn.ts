@@ -5,10 +5,11 @@ import { emailSchema } from '../../../src/modules/auth/email';
 import { signInCodeSchema } from '../../../src/modules/auth/signInCode';
 import { renderSignInMail } from '../mail/signInMail';
 import type { SendMail } from '../mail/smtp';
+import { consumeQuota } from '../quotas';
 import { ensureAccount, type AccountContext } from './accounts';
 import { getCallerAddress } from './callerAddress';
 import type { SignInContext } from './context';
-import { consumeQuota } from './rateLimits';
+import { listCodeQuotas } from './rateLimits';
 import { createRefusalError } from './refusal';
 import { issueCode, redeemCode } from './signInCodes';
 
@@ -35,7 +36,12 @@ export async function handleRequestCode(
 ): Promise<void> {
   const { email, language } = parseRequest(request);
   const caller = getCallerAddress(request.rawRequest.headers);
-  if (!(await consumeQuota(context, { email, caller }))) throw createRefusalError('rateLimited');
+  const quotas = [
+    ...listCodeQuotas(context, 'email', email),
+    ...listCodeQuotas(context, 'caller', caller),
+  ];
+  const isAllowed = await consumeQuota(context.firestore, quotas, context.getNow());
+  if (!isAllowed) throw createRefusalError('rateLimited');
 
   const code = await issueCode(context, email);
   try {

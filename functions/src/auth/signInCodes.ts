@@ -2,7 +2,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../../src/modules/auth/signInCode';
 import { computeKeyedHash, type SignInContext } from './context';
-import { retryOnConflict } from './retryOnConflict';
+import { retryOnConflict } from '../retryOnConflict';
 
 const MAX_ATTEMPT_COUNT = 5;
 

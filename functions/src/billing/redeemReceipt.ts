@@ -3,7 +3,9 @@ import * as logger from 'firebase-functions/logger';
 import { type CallableRequest, HttpsError } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import type { BillingErrorReason } from '../../../src/platform/interfaces/billing';
+import { consumeQuota } from '../quotas';
 import { getPremiumExpiry } from './entitlement';
+import { getReceiptQuota } from './receiptQuota';
 import {
   InvalidReceiptError,
   type ReceiptVerifiers,
@@ -44,6 +46,9 @@ export async function redeemReceipt(
   if (!auth) throw createError('unauthenticated', 'verificationUnavailable');
   const { data: receipt } = receiptSchema.safeParse(data);
   if (!receipt) throw createError('invalid-argument', 'receiptRejected');
+  // The app keeps a purchase that fails with this reason, and sends it again later.
+  const isAllowed = await consumeQuota(firestore, [getReceiptQuota(auth.uid)], new Date());
+  if (!isAllowed) throw createError('resource-exhausted', 'verificationUnavailable');
 
   const subscription = await verifiers[receipt.store]
     .verifyReceipt(receipt.token)

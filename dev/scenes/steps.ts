@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { CollectionName } from '../../src/modules/records/types';
 import type { TabRoutes } from '../../src/navigation/routes';
 import type { MemoryEnvironment } from '../fakes/memoryEnvironment';
+import { waitUntilIdle } from './playScenes';
 import type { Step, StepContext } from './types';
 
 /** A translation key, or a pattern for text that is not translated, such as a stream's name. */
@@ -59,6 +60,7 @@ export function waitForText(label: Label): Step {
 /** Runs `change` in the browser, so it cannot use variables of the calling module. */
 export function changeSandbox(change: (sandbox: MemoryEnvironment, uid: string) => unknown): Step {
   return async ({ page }) => {
+    await waitUntilIdle(page);
     const sandbox = await page.evaluateHandle(() => window.sandbox);
     const [uid = ''] = await sandbox.evaluate(({ accountStorages }) => [...accountStorages.keys()]);
     await sandbox.evaluate(change, uid);
@@ -67,8 +69,9 @@ export function changeSandbox(change: (sandbox: MemoryEnvironment, uid: string) 
 
 /** Deletes a record on the server, as another device would, and starts a sync. */
 export function deleteRemoteRecord(collection: CollectionName, id: string): Step {
-  return ({ page }) =>
-    page.evaluate(
+  return async ({ page }) => {
+    await waitUntilIdle(page);
+    await page.evaluate(
       target => {
         const { accountStorages, server, billing } = window.sandbox;
         const [uid = ''] = accountStorages.keys();
@@ -83,6 +86,7 @@ export function deleteRemoteRecord(collection: CollectionName, id: string): Step
       },
       { collection, id },
     );
+  };
 }
 
 export const goBack = tapControl('common.back');

@@ -27,8 +27,8 @@ test('an amount that would split at 200% grows less', () => {
   expect(renderMaxFontScale('R$\u00a0999.999.999,99')).toBeLessThan(2);
 });
 
-test('a word too long for any size keeps the normal size', () => {
-  expect(renderMaxFontScale('w'.repeat(40))).toBe(1);
+test('a long address does not keep its sentence small', () => {
+  expect(renderMaxFontScale('Sent to maria.albuquerque@studio.example.com')).toBe(2);
 });
 
 test('a footer is pinned at the normal text size', () => {

@@ -85,6 +85,13 @@ test('a failure that replaces the screen is announced', async () => {
   expect(listAnnouncements()).toEqual(['Update Tideover']);
 });
 
+test('another calendar month is announced', async () => {
+  await renderApp({ now: '2026-08-15T12:00:00' });
+  await pressControl('Calendar', 'tab');
+  await pressControl('Next month');
+  expect(listAnnouncements()).toEqual(['September 2026']);
+});
+
 test('another tax year is announced', async () => {
   const seed = account => account.savePayment(300_00, { date: '2025-06-10' });
   await renderApp({ isPremium: true, seed });

@@ -6,6 +6,8 @@ const CHARACTER_WIDTH = 0.66;
 const NARROW_CHARACTERS = /[.,:fijlrt\u00a0]/g;
 /** An amount contains only no-break spaces and a true minus sign, so it counts as one word. */
 const LINE_BREAK_OPPORTUNITY = /[ \n-]/;
+/** Above any amount. A longer word, such as an address, splits rather than keep its paragraph small. */
+const MAX_WORD_LENGTH = 24;
 
 function estimateWordWidth(word: string): number {
   const narrowCount = word.match(NARROW_CHARACTERS)?.length ?? 0;
@@ -15,7 +17,10 @@ function estimateWordWidth(word: string): number {
 function estimateMaxWordWidth(content: ReactNode): number {
   if (Array.isArray(content)) return Math.max(0, ...content.map(estimateMaxWordWidth));
   if (typeof content !== 'string') return 0;
-  return Math.max(...content.split(LINE_BREAK_OPPORTUNITY).map(estimateWordWidth));
+  const words = content
+    .split(LINE_BREAK_OPPORTUNITY)
+    .filter(word => word.length <= MAX_WORD_LENGTH);
+  return Math.max(0, ...words.map(estimateWordWidth));
 }
 
 /** The largest scale, of at least 1, at which each word of `content` fits in `lineWidth` points. */

@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/primitives/AppText';
 import { IconButton } from '../../components/primitives/IconButton';
 import { TextLink } from '../../components/primitives/TextLink';
+import { useChangeAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useDateFormatter } from '../../hooks/app/useDateFormatter';
 import { useToday } from '../../hooks/app/useToday';
 import { getMonth } from '../../modules/dates/months';
@@ -32,6 +33,7 @@ export const CalendarHeader = memo(function CalendarHeader({
   const isCurrentMonth = month === getMonth(useToday());
   const monthStyle = width >= MIN_LONG_TITLE_WIDTH * fontScale ? 'longWithYear' : 'shortWithYear';
   const title = formatMonthTitle(month, monthStyle);
+  useChangeAnnouncement(formatMonthTitle(month, 'longWithYear'));
   return (
     <ScreenHeader
       title={

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/primitives/IconButton';
+import { useIsLargeText } from '../../components/primitives/useIsLargeText';
 import { isSameFilter, useFilterOptions } from '../../hooks/entries/useFilterOptions';
 import { useHistoryList } from '../../hooks/entries/useHistoryList';
 import type { HistoryFilter } from '../../modules/history/historyMatcher';
@@ -23,6 +24,8 @@ export function EntriesSegment({ streamId }: { streamId?: string }): ReactElemen
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = useFilterOptions();
+  // With large text, a pinned summary would leave little room for the matches.
+  const isSummaryPinned = !useIsLargeText();
 
   // A filter on a stream or category ends when that record is deleted.
   const filter = Object.values(options)
@@ -51,6 +54,14 @@ export function EntriesSegment({ streamId }: { streamId?: string }): ReactElemen
     setChosenFilter(NO_FILTER);
   }, []);
 
+  const summary = list.result && (
+    <SearchSummary
+      result={list.result}
+      filterName={filter?.label}
+      onRemoveFilter={() => setChosenFilter(NO_FILTER)}
+    />
+  );
+
   return (
     <View style={tw`flex-1`}>
       <View style={tw`px-5`}>
@@ -65,15 +76,13 @@ export function EntriesSegment({ streamId }: { streamId?: string }): ReactElemen
             onPress={openSheet}
           />
         </View>
-        {list.result && (
-          <SearchSummary
-            result={list.result}
-            filterName={filter?.label}
-            onRemoveFilter={() => setChosenFilter(NO_FILTER)}
-          />
-        )}
+        {isSummaryPinned && summary}
       </View>
-      <HistoryListView list={list} onClearSearch={clearSearch} />
+      <HistoryListView
+        list={list}
+        header={isSummaryPinned ? undefined : summary}
+        onClearSearch={clearSearch}
+      />
       {isSheetOpen && (
         <FilterSheet
           options={options}

@@ -12,6 +12,7 @@ import { HistoryRow } from './HistoryRow';
 
 interface HistoryListViewProps {
   list: HistoryList;
+  header?: ReactElement;
   onClearSearch: () => void;
 }
 
@@ -23,6 +24,7 @@ function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
 
 export const HistoryListView = memo(function HistoryListView({
   list,
+  header,
   onClearSearch,
 }: HistoryListViewProps): ReactElement {
   const { tw } = useTheme();
@@ -42,6 +44,7 @@ export const HistoryListView = memo(function HistoryListView({
       showsVerticalScrollIndicator={false}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={[tw`px-5`, { paddingBottom: bottomPadding }]}
+      ListHeaderComponent={header}
       ListFooterComponent={<HistoryFooter list={list} onClearSearch={onClearSearch} />}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeReminder } from '../../i18n/describeReminder';
 import { deriveReminderSchedule } from '../../modules/reminders/reminderSchedule';
 import { cancelNotifications, updateNotifications } from '../../store/device/updateNotifications';
-import { useAccount, useLedger } from '../account/useAccount';
+import { useAccount } from '../account/useAccount';
 import { useNumberFormatter } from '../app/useNumberFormatter';
 import { useOnForeground } from '../app/useOnForeground';
 import { useServices } from '../app/useServices';
@@ -15,7 +15,6 @@ export function useReminderSchedule(): void {
   const { t } = useTranslation();
   const services = useServices();
   const { store } = useAccount();
-  const ledger = useLedger();
   const today = useToday();
   const numberFormatter = useNumberFormatter();
   const { hasPermission } = useNotificationPermission();
@@ -39,7 +38,16 @@ export function useReminderSchedule(): void {
   useOnForeground(applySchedule);
   useEffect(() => {
     // The timer lets the screen show a change before the schedule is derived.
-    const timer = setTimeout(applySchedule, 0);
-    return () => clearTimeout(timer);
-  }, [applySchedule, ledger, today]);
+    let timer = setTimeout(applySchedule, 0);
+    // A render for each new ledger would keep restarting background renders during a long sync.
+    const unsubscribe = store.state.subscribe((state, previousState) => {
+      if (state.ledger === previousState.ledger) return;
+      clearTimeout(timer);
+      timer = setTimeout(applySchedule, 0);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, applySchedule, today]);
 }

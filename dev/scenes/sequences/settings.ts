@@ -138,6 +138,11 @@ const accountData: SceneSequence = {
     ],
     'smart-tax-no-rate': [
       tapControl('common.ok'),
+      // The account has the locale's currency, and these two would otherwise wait for a download.
+      changeSandbox(({ server }) => {
+        const rates = [{ rateBps: 1_000, effectiveFrom: '2030-01-01' }];
+        for (const currency of ['BRL', 'INR']) server.setSmartTaxTable({ currency, rates });
+      }),
       tapControl('settings.smartTax.title'),
       tapControl('settings.smartTax.toggle', 'switch'),
       waitForText('settings.smartTax.explanation.noRate'),

@@ -45,7 +45,10 @@ export function ProportionRow({
           <AppText
             variant="row"
             numberOfLines={isLargeText ? 4 : 3}
-            style={[tw`shrink grow`, { flexBasis: getTitleBasis(title, fontScale, true) }]}
+            style={[
+              tw`shrink grow`,
+              { flexBasis: isLargeText ? 'auto' : getTitleBasis(title, fontScale, true) },
+            ]}
           >
             {title}
           </AppText>

@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/theme';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
 import { useIsCompact } from '../primitives/useIsCompact';
+import { useIsLargeText } from '../primitives/useIsLargeText';
 
 export interface LabelledValue {
   label: string;
@@ -27,6 +28,7 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompact();
+  const labelBasis = useIsLargeText() ? 'auto' : MIN_LABEL_WIDTH * fontScale;
   // It stays stacked, so that the card keeps its height while a chart's selection moves.
   const [isStacked, setIsStacked] = useState(false);
   const isDense = isCompact && !isStacked;
@@ -57,7 +59,7 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
             <View
               style={[
                 tw`max-w-full flex-row items-center ${isDense ? 'gap-1' : 'gap-1.5'}`,
-                isStacked && { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale },
+                isStacked && { flexGrow: 1, flexBasis: labelBasis },
               ]}
             >
               {(dotColor || hasDotColumn) && (

@@ -75,7 +75,9 @@ export function ListRow({
   const isSubtitleBelow = isCompact || (value ?? '').length > MAX_INLINE_VALUE_LENGTH;
   // A value with its caption is too wide to share a line with most titles, so it never does.
   const hasValueLine = isSubtitleBelow && value !== undefined && valueCaption !== undefined;
-  const titleWidth = hasValueLine ? '100%' : getTitleBasis(title, fontScale, isSubtitleBelow);
+  // Large text shares a line with the value only if the whole title fits.
+  const titleBasis = isLargeText ? 'auto' : getTitleBasis(title, fontScale, isSubtitleBelow);
+  const titleWidth = hasValueLine ? '100%' : titleBasis;
   const subtitleText = subtitle ? (
     <AppText
       variant="caption"

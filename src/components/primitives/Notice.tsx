@@ -34,6 +34,7 @@ export function Notice({
   const { tw } = useTheme();
   const { color } = TONES[tone];
   const isLargeText = useIsLargeText();
+  const isActionBelow = isLargeText || message.length > MAX_INLINE_MESSAGE_LENGTH;
   useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
@@ -51,7 +52,7 @@ export function Notice({
           role={tone === 'error' ? 'alert' : undefined}
           variant="detail"
           color="foregroundSecondary"
-          style={tw`shrink grow ${message.length > MAX_INLINE_MESSAGE_LENGTH ? 'w-full' : 'basis-36'}`}
+          style={tw`shrink grow ${isActionBelow ? 'w-full' : 'basis-36'}`}
         >
           {message}
         </AppText>

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 /** Generous advances in Inter Bold, as fractions of the font size. */
 const NARROW_CHARACTER_WIDTH = 0.35;
-const CHARACTER_WIDTH = 0.66;
+const CHARACTER_WIDTH = 0.64;
+const WIDE_CHARACTER_WIDTH = 1;
+const WIDE_CHARACTERS = /[@mwMW]/g;
 const NARROW_CHARACTERS = /[.,:fijlrt\u00a0]/g;
 /** An amount contains only no-break spaces and a true minus sign, so it counts as one word. */
 const LINE_BREAK_OPPORTUNITY = /[ \n-]/;
@@ -11,7 +13,12 @@ const MAX_WORD_LENGTH = 24;
 
 function estimateWordWidth(word: string): number {
   const narrowCount = word.match(NARROW_CHARACTERS)?.length ?? 0;
-  return narrowCount * NARROW_CHARACTER_WIDTH + (word.length - narrowCount) * CHARACTER_WIDTH;
+  const wideCount = word.match(WIDE_CHARACTERS)?.length ?? 0;
+  return (
+    narrowCount * NARROW_CHARACTER_WIDTH +
+    wideCount * WIDE_CHARACTER_WIDTH +
+    (word.length - narrowCount - wideCount) * CHARACTER_WIDTH
+  );
 }
 
 function estimateMaxWordWidth(content: ReactNode): number {

@@ -14,6 +14,9 @@ import { CATEGORY_ICONS, getCategoryStyle } from '../../theme/recordStyles';
 import { useTheme } from '../../theme/theme';
 import { ColorField } from './ColorField';
 
+/** The screen and card paddings and the icon beside the previewed name, in points. */
+const PREVIEW_RESERVED_WIDTH = 146;
+
 export function CategoryFormScreen({ route }: StackScreenProps<'CategoryForm'>): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function CategoryFormScreen({ route }: StackScreenProps<'CategoryForm'>):
         <AppText
           variant="heading"
           color={previewName ? 'foreground' : 'foregroundMuted'}
-          numberOfLines={3}
+          reservedWidth={PREVIEW_RESERVED_WIDTH}
           style={tw`flex-1`}
         >
           {previewName || t('categories.unnamed')}

@@ -164,6 +164,7 @@ const interruptions: SceneSequence = {
       openTab('Activity'),
       fillField('activity.search', 'Cat food'),
       tapControl(/^Cat food/),
+      waitForText('entry.safeToSpendAfter'),
       deleteRemoteRecord('entries', 'cat-food'),
       tapControl('entry.save.expense'),
       waitForText('common.restoreDialog.title'),

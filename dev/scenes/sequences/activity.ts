@@ -2,6 +2,7 @@ import {
   cancelDialog,
   closeScreen,
   deleteRemoteRecord,
+  dropZeroDelayTimers,
   fillField,
   openTab,
   pickDate,
@@ -136,25 +137,12 @@ const firstRecords: SceneSequence = {
   },
 };
 
-/** Makes each slice of a search appear slow, and drops the timer that would start the second one. */
-const startSuspendedSearch: Step = async context => {
-  const restoreTimers = await context.page.evaluateHandle(() => {
-    const [{ now }, { setTimeout }] = [Date, window];
-    let time = now();
+/** Each reading of the clock adds 100 ms, so a search reports progress after its first slice. */
+const accelerateClock: Step = ({ page }) =>
+  page.evaluate(() => {
+    let time = Date.now();
     Date.now = () => (time += 100);
-    Object.assign(window, {
-      setTimeout: (callback: TimerHandler, delayMs: number) =>
-        delayMs && setTimeout(callback, delayMs),
-    });
-    return () => {
-      Date.now = now;
-      Object.assign(window, { setTimeout });
-    };
   });
-  await fillField('activity.search', 'cover')(context);
-  await context.page.getByRole('progressbar').waitFor();
-  await restoreTimers.evaluate(restore => restore());
-};
 
 const interruptions: SceneSequence = {
   name: 'remote deletion and slow search',
@@ -169,7 +157,14 @@ const interruptions: SceneSequence = {
       tapControl('entry.save.expense'),
       waitForText('common.restoreDialog.title'),
     ],
-    'entries-searching': [cancelDialog, closeScreen, startSuspendedSearch],
+    'entries-searching': [
+      cancelDialog,
+      closeScreen,
+      accelerateClock,
+      dropZeroDelayTimers,
+      fillField('activity.search', 'cover'),
+      waitForText('activity.searching'),
+    ],
   },
 };
 

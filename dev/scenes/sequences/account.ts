@@ -11,6 +11,7 @@ import {
   tapControl,
   waitForText,
 } from '../steps';
+import { suspendSlicedTask } from '../suspendSlicedTask';
 import type { SceneSequence, Step } from '../types';
 
 const requestCode = tapControl('signIn.requestCode');
@@ -73,16 +74,6 @@ const newUser: SceneSequence = {
 const signOut = changeSandbox(({ auth }) => auth.signOut());
 const signIn = changeSandbox(({ auth }) => auth.signInAs('you@example.com'));
 
-/** A rebuild yields to the UI through a zero-delay timer, so it stays at its first progress value. */
-const dropZeroDelayTimers: Step = ({ page }) =>
-  page.evaluate(() => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (handler: () => void, delayMs?: number) =>
-        delayMs === 0 ? 0 : setTimeout(handler, delayMs),
-    });
-  });
-
 const launch: SceneSequence = {
   name: 'launch',
   accounts: ['entries5000'],
@@ -122,8 +113,7 @@ const launch: SceneSequence = {
     rebuilding: [
       signOut,
       changeSandbox(({ accountStorages }, uid) => accountStorages.get(uid)?.remove('index/months')),
-      dropZeroDelayTimers,
-      signIn,
+      suspendSlicedTask(signIn),
       waitForText('app.rebuild.title'),
     ],
     'newer-format': [

@@ -13,7 +13,8 @@ import type { SceneSequence } from '../types';
 /** React logs the error that its boundary catches, so the accessibility test expects this one. */
 export const SIMULATED_RENDER_ERROR = 'Simulated render failure';
 
-const retrySync = tapControl('common.tryAgain');
+/** Not a tap, because an automatic retry can replace the button first. */
+const requestSync = changeSandbox(({ billing }) => billing.emitUpdate());
 
 const syncProblems: SceneSequence = {
   name: 'sync and failures',
@@ -34,7 +35,7 @@ const syncProblems: SceneSequence = {
     ],
     'sync-paused': [
       changeSandbox(({ server }) => server.refuseWrites(() => true)),
-      tapControl('sync.syncNow'),
+      requestSync,
       waitForText('sync.messages.refused'),
     ],
     'home-paused': [goBack, waitForText('sync.notice.paused')],
@@ -47,7 +48,7 @@ const syncProblems: SceneSequence = {
         server.refuseWrites(() => false);
         accountStorages.get(uid)?.failAfterWrites(0);
       }),
-      retrySync,
+      requestSync,
       waitForText('sync.messages.storageFull'),
     ],
     'sync-session-expired': [
@@ -55,7 +56,7 @@ const syncProblems: SceneSequence = {
         accountStorages.get(uid)?.failAfterWrites(Infinity),
       ),
       changeSandbox(({ server }, uid) => server.setSessionExpired(uid, true)),
-      retrySync,
+      requestSync,
       waitForText('sync.messages.sessionExpired'),
     ],
     'sync-unreadable-record': [
@@ -63,12 +64,10 @@ const syncProblems: SceneSequence = {
         server.setSessionExpired(uid, false);
         server.putDocument(uid, 'entries', 'malformed', {});
       }),
-      retrySync,
+      requestSync,
       waitForText('sync.unreadable.message'),
     ],
-    'home-unreadable-record': [goBack, goBack, waitForText('sync.details')],
     'sync-account-missing': [
-      tapControl('sync.details'),
       tapControl('sync.unreadable.dismiss'),
       changeSandbox(({ server }, uid) => server.deleteUser(uid)),
       tapControl('sync.syncNow'),
@@ -77,6 +76,7 @@ const syncProblems: SceneSequence = {
     'sign-out-account-missing-dialog': [tapControl('sync.signInAgain')],
     'save-failure-dialog': [
       cancelDialog,
+      goBack,
       goBack,
       changeSandbox(({ accountStorages }, uid) => accountStorages.get(uid)?.failAfterWrites(0)),
       ...saveExpense,

@@ -136,7 +136,7 @@ test('a verified purchase that cannot sync yet is not offered for sale again', a
   expect(screen.queryByRole('button', { name: SUBSCRIBE })).toBeNull();
 
   server.setOffline(false);
-  await pressControl('Try again');
+  await pressControl('Sync now');
 
   expectReturnedAsPremium();
 });

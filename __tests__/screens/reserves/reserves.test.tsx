@@ -129,3 +129,10 @@ test('a balance check records its difference until it is deleted', async () => {
 
   expectRow('In Tideover', '$1,500.00');
 });
+
+test('an emergency fund that was never filled cannot be used', async () => {
+  await renderApp({ onboarding: { emergencyGoalMinor: 500_00 } });
+  await pressControl('Open emergency fund');
+  expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Use emergency fund' })).toBeNull();
+});

@@ -12,19 +12,20 @@ export function useSignOut(): () => Promise<void> {
   const { outcome } = useSyncState();
   const { confirmAction } = useDialogs();
 
-  function getMessage(): string {
-    const { pendingCount: count, hasRestored } = store.state.getState();
-    if (outcome === 'accountMissing' && hasRestored) return t('app.signOutDialog.accountMissing');
+  function getMessage(count: number): string {
     return count > 0
       ? t('app.signOutDialog.unsynced', { count, email: user.email })
       : t('app.signOutDialog.message', { email: user.email });
   }
 
   return async () => {
+    const { pendingCount, hasRestored } = store.state.getState();
+    const isOnlyCopy = outcome === 'accountMissing' && hasRestored;
     const isConfirmed = await confirmAction({
       title: t('app.signOutDialog.title'),
-      message: getMessage(),
+      message: isOnlyCopy ? t('app.signOutDialog.accountMissing') : getMessage(pendingCount),
       confirmLabel: t('app.signOut'),
+      isDestructive: isOnlyCopy,
     });
     if (isConfirmed) await auth.signOut();
   };

@@ -40,7 +40,9 @@ export function useCsvExport(): CsvExport {
     setProgress(0);
     try {
       const csv = await buildCsv(runningExport.current.signal);
-      if (csv !== null) await fileSharing.shareCsv(`tideover-${today}.csv`, csv);
+      if (csv === null) return;
+      setProgress(1);
+      await fileSharing.shareCsv(`tideover-${today}.csv`, csv);
     } catch {
       void showMessage({
         title: t('csvExport.failure.title'),

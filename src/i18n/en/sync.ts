@@ -26,7 +26,7 @@ export const sync = {
     waiting_other: '{{count, number}} changes waiting',
     syncing: 'syncing',
     offline: 'offline',
-    paused: 'Sync paused',
+    paused: 'sync paused',
   },
   titles: {
     synced: 'Everything is synced',

@@ -73,7 +73,7 @@ export const settings: typeof en.settings = {
     assumptionsTitle: 'Premissas do Imposto Inteligente',
     assumptions: {
       INR: 'Você é profissional autônomo no regime de tributação presumida. A alíquota equivale ao TDS sobre honorários. Com receitas de até ₹24 lakh (2,4 milhões de rupias) por ano, em geral você não deve nada e pode usar uma alíquota própria menor. O GST não está incluído.',
-      BRL: 'Você é autônomo, ganha de R$ 3.000 a R$ 10.000 por mês e paga imposto de renda e INSS. O valor devido pode ficar bem acima ou abaixo desta alíquota. Se você é MEI, use sua própria alíquota e adicione o DAS mensal como conta a pagar.',
+      BRL: 'Você é autônomo, ganha de R$\u00a03.000 a R$\u00a010.000 por mês e paga imposto de renda e INSS. O valor devido pode ficar bem acima ou abaixo desta alíquota. Se você é MEI, use sua própria alíquota e adicione o DAS mensal como conta a pagar.',
     },
   },
   emergency: {

@@ -28,7 +28,7 @@ export const sync: typeof en.sync = {
     waiting_other: '{{count, number}} alterações pendentes',
     syncing: 'sincronizando',
     offline: 'offline',
-    paused: 'Sincronização pausada',
+    paused: 'sincronização pausada',
   },
   titles: {
     synced: 'Tudo sincronizado',

@@ -10,7 +10,7 @@ export function PurchaseButton({ paywall }: { paywall: Paywall }): ReactElement 
   function getLabel(): string {
     if (activeRequest === 'restore' || activeRequest === 'sync') return t('paywall.restoring');
     if (isLoadingPrice) return t('paywall.loadingPrice');
-    if (retry) return t('common.tryAgain');
+    if (retry) return t(status === 'entitled' ? 'sync.syncNow' : 'common.tryAgain');
     return displayPrice
       ? t('paywall.subscribeFor', { price: displayPrice })
       : t('paywall.subscribe');

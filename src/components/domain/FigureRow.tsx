@@ -21,6 +21,8 @@ export interface LabelledValue {
 const MAX_LINE_HEIGHT = 66;
 /** In a list, a label wraps beside its value until less than this width, in points, is left for it. */
 const MIN_LABEL_WIDTH = 84;
+/** A label of this length is no wider than `MIN_LABEL_WIDTH`. */
+const MAX_UNWRAPPED_LABEL_LENGTH = 11;
 
 /** Small labelled figures side by side, or one to a line once they have not fitted. */
 export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): ReactElement {
@@ -28,7 +30,7 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompact();
-  const labelBasis = useIsLargeText() ? 'auto' : MIN_LABEL_WIDTH * fontScale;
+  const isLargeText = useIsLargeText();
   // It stays stacked, so that the card keeps its height while a chart's selection moves.
   const [isStacked, setIsStacked] = useState(false);
   const isDense = isCompact && !isStacked;
@@ -42,6 +44,8 @@ export function FigureRow({ figures }: { figures: readonly LabelledValue[] }): R
     <View onLayout={detectWrapping} style={tw`flex-row flex-wrap justify-between gap-x-2`}>
       {figures.map(({ label, value, dotColor, valueColor, onPress }) => {
         const Container = onPress ? Touchable : View;
+        const canWrapLabel = !isLargeText && label.length > MAX_UNWRAPPED_LABEL_LENGTH;
+        const labelBasis = canWrapLabel ? MIN_LABEL_WIDTH * fontScale : 'auto';
         return (
           <Container
             key={label}

@@ -21,7 +21,8 @@ function estimateWordWidth(word: string): number {
   );
 }
 
-function estimateMaxWordWidth(content: ReactNode): number {
+/** The width of the longest word of `content`, as a multiple of the font size. */
+export function estimateMaxWordWidth(content: ReactNode): number {
   if (Array.isArray(content)) return Math.max(0, ...content.map(estimateMaxWordWidth));
   if (typeof content !== 'string') return 0;
   const words = content

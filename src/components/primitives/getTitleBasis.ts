@@ -1,3 +1,6 @@
+import { TEXT_STYLES } from '../../theme/typography';
+import { estimateMaxWordWidth } from './getMaxFontScale';
+
 /** In points at the normal text size. */
 const AVERAGE_LETTER_WIDTH = 7.6;
 const MIN_WIDTH_WITH_SUBTITLE = 84;
@@ -8,9 +11,8 @@ const MIN_WIDTH_WITH_SUBTITLE = 84;
  * when the subtitle needs the same width.
  */
 export function getTitleBasis(title: string, fontScale: number, isAlone: boolean): number | 'auto' {
-  const wordLengths = title.split(' ').map(word => word.length);
-  if (isAlone && wordLengths.length === 1) return 'auto';
-  const lineCount = isAlone ? 2 : 3;
-  const width = Math.max(title.length / lineCount, ...wordLengths) * AVERAGE_LETTER_WIDTH;
-  return Math.max(width, isAlone ? 0 : MIN_WIDTH_WITH_SUBTITLE) * fontScale;
+  if (isAlone && !title.includes(' ')) return 'auto';
+  const lineWidth = (title.length * AVERAGE_LETTER_WIDTH) / (isAlone ? 2 : 3);
+  const wordWidth = estimateMaxWordWidth(title) * TEXT_STYLES.label.fontSize;
+  return Math.max(lineWidth, wordWidth, isAlone ? 0 : MIN_WIDTH_WITH_SUBTITLE) * fontScale;
 }

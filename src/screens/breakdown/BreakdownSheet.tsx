@@ -8,9 +8,9 @@ import { ListRow } from '../../components/primitives/ListRow';
 import { Sheet } from '../../components/primitives/Sheet';
 import { useTermFormatter } from '../../hooks/breakdown/useTermFormatter';
 import type { Breakdown } from '../../modules/breakdown/types';
-import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
 import { BreakdownLink } from './BreakdownLink';
+import { getResultColor } from './getResultColor';
 import { TERM_STYLES } from './termStyles';
 
 interface BreakdownSheetProps {
@@ -18,11 +18,6 @@ interface BreakdownSheetProps {
   onOpenTerm: (breakdown: Breakdown) => void;
   onBack?: () => void;
   onDismiss: () => void;
-}
-
-function getResultColor(result: number | null): ColorName {
-  if (result === null) return 'foregroundMuted';
-  return result < 0 ? 'negative' : 'positive';
 }
 
 export function BreakdownSheet({
@@ -38,7 +33,7 @@ export function BreakdownSheet({
   const title = t(`breakdown.figures.${id}.title`);
   const resultText = formatQuantity(result, unit);
   const hasNestedTerms = terms.some(term => term.breakdown);
-  const resultColor = getResultColor(result);
+  const resultColor = getResultColor(breakdown);
   const resultCaption =
     result === null ? t('breakdown.noResult') : rounding && t(`breakdown.rounding.${rounding}`);
 

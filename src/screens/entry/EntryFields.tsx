@@ -59,9 +59,11 @@ export const EntryFields = memo(function EntryFields({
       )}
       <View style={tw`flex-row flex-wrap gap-3`}>
         {hourly.hasHoursField && (
-          <View style={halfWidthStyle}>
-            <EntryHoursField control={control} onChangeText={hourly.changeHours} />
-          </View>
+          <EntryHoursField
+            control={control}
+            onChangeText={hourly.changeHours}
+            style={halfWidthStyle}
+          />
         )}
         <View style={halfWidthStyle}>
           <DateField

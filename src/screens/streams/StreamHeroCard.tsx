@@ -34,7 +34,7 @@ export function StreamHeroCard({ summary }: { summary: StreamSummary }): ReactEl
     figures.push({
       label: t('streams.detail.taxRate'),
       value: formatPercent(stream.taxRateBps),
-      dotColor: 'tax',
+      valueColor: 'tax',
     });
 
   return (

@@ -30,6 +30,7 @@ function findViolations(page, ruleOptions) {
     const root = document.querySelector('[aria-modal]') ?? document;
     const { violations } = await window.axe.run(root, {
       ...options,
+      preload: false,
       resultTypes: ['violations'],
       selectors: false,
     });

@@ -11,11 +11,11 @@ declare const scheduler: {
 
 /** A fixed local time makes every run show the same records and dates. */
 const SANDBOX_TIME = '2027-03-24T19:00';
-const IDLE_FRAME_COUNT = 3;
+const IDLE_FRAME_COUNT = 2;
 
 /**
  * Resolves once the screen is complete: the fonts have loaded, React has no background render left,
- * and a few frames have passed without a pending render timer or a change to the document.
+ * and two frames have passed without a pending render timer or a change to the document.
  */
 export async function waitUntilIdle(page: Page): Promise<void> {
   await page.evaluate(async idleFrameCount => {

@@ -89,16 +89,6 @@ export function deleteRemoteRecord(collection: CollectionName, id: string): Step
   };
 }
 
-/** A rebuild or a search yields to the UI through a zero-delay timer, so it stops at its first yield. */
-export const dropZeroDelayTimers: Step = ({ page }) =>
-  page.evaluate(() => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (handler: () => void, delayMs?: number) =>
-        delayMs === 0 ? 0 : setTimeout(handler, delayMs),
-    });
-  });
-
 export const goBack = tapControl('common.back');
 export const closeScreen = tapControl('common.close');
 export const cancelDialog = tapControl('common.cancel');

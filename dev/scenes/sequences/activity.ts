@@ -2,7 +2,6 @@ import {
   cancelDialog,
   closeScreen,
   deleteRemoteRecord,
-  dropZeroDelayTimers,
   fillField,
   openTab,
   pickDate,
@@ -10,6 +9,7 @@ import {
   tapControl,
   waitForText,
 } from '../steps';
+import { suspendSlicedTask } from '../suspendSlicedTask';
 import type { SceneSequence, Step } from '../types';
 
 const swipeRowLeft: Step = async ({ page }) => {
@@ -137,13 +137,6 @@ const firstRecords: SceneSequence = {
   },
 };
 
-/** Each reading of the clock adds 100 ms, so a search reports progress after its first slice. */
-const accelerateClock: Step = ({ page }) =>
-  page.evaluate(() => {
-    let time = Date.now();
-    Date.now = () => (time += 100);
-  });
-
 const interruptions: SceneSequence = {
   name: 'remote deletion and slow search',
   accounts: ['premium'],
@@ -160,9 +153,7 @@ const interruptions: SceneSequence = {
     'entries-searching': [
       cancelDialog,
       closeScreen,
-      accelerateClock,
-      dropZeroDelayTimers,
-      fillField('activity.search', 'cover'),
+      suspendSlicedTask(fillField('activity.search', 'cover')),
       waitForText('activity.searching'),
     ],
   },

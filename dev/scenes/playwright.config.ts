@@ -23,6 +23,7 @@ const variants = Object.entries(LOCALES).flatMap(([language, locale]) =>
 /** At 200% text size: the common phone, and the worst case of the longest text in the least room. */
 const largeTextVariants = [
   { name: 'large-text-en-390', use: { locale: LOCALES.en, viewport: LARGE_PHONE } },
+  { name: 'large-text-hi-390', use: { locale: LOCALES.hi, viewport: LARGE_PHONE } },
   { name: 'large-text-pt-BR-320', use: { locale: LOCALES['pt-BR'], viewport: SMALL_PHONE } },
 ].map(variant => ({ ...variant, testMatch: 'screenshots.spec.ts', metadata: { fontScale: 2 } }));
 

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
+import { TextStylesContext } from '../../theme/typography';
 import { AppText } from '../primitives/AppText';
 import { useHeroTextStyle } from '../primitives/useHeroTextStyle';
 
@@ -9,6 +10,8 @@ interface HeroFigureProps {
   text: string;
   /** Follows `text` at half size, such as a fraction or a unit. */
   suffix: string;
+  /** True for a word, which takes the weight of its script's font. */
+  isSuffixTranslated?: boolean;
   color?: ColorName;
 }
 
@@ -17,8 +20,14 @@ const RESERVED_WIDTH = 82;
 const LINE_HEIGHT_RATIO = 1.2;
 
 /** A screen's dominant figure, shrunk to fit one line. */
-export function HeroFigure({ text, suffix, color }: HeroFigureProps): ReactElement {
+export function HeroFigure({
+  text,
+  suffix,
+  isSuffixTranslated = false,
+  color,
+}: HeroFigureProps): ReactElement {
   const { tw } = useTheme();
+  const { fontWeight } = useContext(TextStylesContext).display;
   const style = useHeroTextStyle(text.length + suffix.length / 2, RESERVED_WIDTH);
   const lineHeight = Math.ceil(style.fontSize * LINE_HEIGHT_RATIO);
   // The suffix inherits its line height, because Android applies a nested one to the whole line.
@@ -29,6 +38,7 @@ export function HeroFigure({ text, suffix, color }: HeroFigureProps): ReactEleme
         style={[
           tw`text-${color ?? 'foregroundMuted'}`,
           { fontSize: style.fontSize / 2, letterSpacing: 0 },
+          isSuffixTranslated && { fontWeight },
         ]}
       >
         {suffix}

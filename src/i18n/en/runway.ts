@@ -43,7 +43,7 @@ export const runway = {
     outcomes: {
       constant: 'You stay at {{amount}}, with no more bills or spending to count yet.',
       minimum: 'Your lowest point is {{amount}}, on {{date}}.',
-      negativeToday: 'You are {{amount}} short today.',
+      negativeToday: 'You are {{amount}} short today, before the bills still to come.',
       negative: 'Money runs out on {{date}}.',
       negativeUnlessPaid: 'Money runs out on {{date}}, unless your expected payments arrive.',
       negativeLaterIfPaid:

@@ -48,7 +48,7 @@ export const runway: typeof en.runway = {
     outcomes: {
       constant: 'आपके पास {{amount}} बने रहेंगे, अभी गिनने के लिए और कोई बिल या खर्च नहीं है।',
       minimum: '{{date}} को सबसे कम, {{amount}} बचेंगे।',
-      negativeToday: 'आज आपके पास {{amount}} कम हैं।',
+      negativeToday: 'आने वाले बिलों से पहले ही, आज आपके पास {{amount}} कम हैं।',
       negative: 'पैसा {{date}} को खत्म हो जाएगा।',
       negativeUnlessPaid: 'आने वाले पेमेंट नहीं आए, तो पैसा {{date}} को खत्म हो जाएगा।',
       negativeLaterIfPaid: 'पैसा {{date}} को खत्म होगा, या आने वाले पेमेंट आ गए तो {{expectedDate}} को।',

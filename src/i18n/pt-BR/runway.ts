@@ -51,7 +51,7 @@ export const runway: typeof en.runway = {
     outcomes: {
       constant: 'Você fica em {{amount}}, sem mais contas ou gastos para considerar por enquanto.',
       minimum: 'Seu ponto mais baixo é {{amount}}, em {{date}}.',
-      negativeToday: 'Faltam {{amount}} hoje.',
+      negativeToday: 'Faltam {{amount}} hoje, antes das contas que ainda vão vencer.',
       negative: 'O dinheiro acaba em {{date}}.',
       negativeUnlessPaid:
         'O dinheiro acaba em {{date}}, a menos que os recebimentos previstos caiam.',

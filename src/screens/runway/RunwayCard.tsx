@@ -29,6 +29,7 @@ export function RunwayCard({ figures }: { figures: RunwayScreenFigures }): React
       <HeroFigure
         text={t('runway.dayCount', { dayCount: count })}
         suffix={` ${t('runway.dayUnit', { count })}`}
+        isSuffixTranslated
         color={isOverspent ? 'negative' : undefined}
       />
     );

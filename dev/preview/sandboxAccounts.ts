@@ -48,7 +48,7 @@ export const SANDBOX_ACCOUNTS: Record<string, SandboxAccount> = {
   },
   overspent: { isPremium: false, fillStore: fillOverspentAccount },
   extreme: {
-    email: 'maria.fernanda.albuquerque@studio.example.com',
+    email: 'accounts.payable.department@studio.example.com',
     isPremium: true,
     fillStore: fillExtremeAccount,
   },

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { hoursTextSchema } from '../../modules/forms/fieldSchemas';
 import { findStream } from '../../modules/ledger/lookups';
 import { calculateHourlyAmount } from '../../modules/money/rounding';
-import type { EntryType } from '../../modules/records/types';
 import { useAccount } from '../account/useAccount';
 import { useNumberFormatter } from '../app/useNumberFormatter';
+import { changeEntryValue } from './changeEntryValue';
 import type { EntryForm } from './useEntryForm';
 
 export interface HourlyProduct {
@@ -20,16 +20,11 @@ interface HourlyPayment {
   product: HourlyProduct | null;
   changeHours(text: string): void;
   changeStream(streamId: string | null): void;
-  changeType(type: EntryType): void;
 }
 
 /** Keeps the amount in step with the hours and the stream's rate. A typed amount overrides it. */
-export function useHourlyPayment({
-  control,
-  getValues,
-  setValue,
-  getFieldState,
-}: EntryForm): HourlyPayment {
+export function useHourlyPayment(form: EntryForm): HourlyPayment {
+  const { control, getValues } = form;
   const { t } = useTranslation();
   const { store } = useAccount();
   const { currency, formatMoney, formatAmountInput, formatHundredths } = useNumberFormatter();
@@ -37,10 +32,6 @@ export function useHourlyPayment({
     control,
     name: ['type', 'hours', 'streamId'],
   });
-
-  /** A field that shows an error is validated again, so that a correction clears it. */
-  const changeValue: EntryForm['setValue'] = (name, value) =>
-    setValue(name, value, { shouldDirty: true, shouldValidate: getFieldState(name).invalid });
 
   function getHourlyRate(id: string | null): number | null {
     return findStream(store.getLedger(), id)?.hourlyRateMinor ?? null;
@@ -68,20 +59,18 @@ export function useHourlyPayment({
     hasHoursField: type === 'payment' && (hours !== '' || getHourlyRate(streamId) !== null),
     product,
     changeHours(text) {
-      changeValue('hours', text);
+      changeEntryValue(form, 'hours', text);
       const nextProduct = calculateProduct(text, streamId);
       // Typing "30" passes through "3", whose amount must not stay behind.
-      if (nextProduct || isAmountCalculated()) changeValue('amount', nextProduct?.amountText ?? '');
+      if (nextProduct || isAmountCalculated())
+        changeEntryValue(form, 'amount', nextProduct?.amountText ?? '');
     },
     changeStream(id) {
-      changeValue('streamId', id);
+      changeEntryValue(form, 'streamId', id);
       const nextProduct = calculateProduct(getValues('hours'), id);
-      if (nextProduct && isAmountCalculated()) changeValue('amount', nextProduct.amountText);
-      if (getHourlyRate(id) === null) changeValue('hours', '');
-    },
-    changeType(nextType) {
-      changeValue('type', nextType);
-      if (nextType === 'expense') changeValue('hours', '');
+      if (nextProduct && isAmountCalculated())
+        changeEntryValue(form, 'amount', nextProduct.amountText);
+      if (getHourlyRate(id) === null) changeEntryValue(form, 'hours', '');
     },
   };
 }

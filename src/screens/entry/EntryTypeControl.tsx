@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
+import { changeEntryValue } from '../../hooks/entry/changeEntryValue';
 import type { EntryForm } from '../../hooks/entry/useEntryForm';
-import { useHourlyPayment } from '../../hooks/entry/useHourlyPayment';
 import type { EntryType } from '../../modules/records/types';
 
 const ENTRY_TYPES = ['expense', 'payment'] as const;
@@ -15,7 +15,12 @@ export const EntryTypeControl = memo(function EntryTypeControl({
   type: EntryType;
 }): ReactElement {
   const { t } = useTranslation();
-  const { changeType } = useHourlyPayment(form);
+
+  function changeType(nextType: EntryType): void {
+    changeEntryValue(form, 'type', nextType);
+    if (nextType === 'expense') changeEntryValue(form, 'hours', '');
+  }
+
   return (
     <SegmentedControl
       label={t('entry.type')}
